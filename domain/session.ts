@@ -7,6 +7,10 @@ import type { Word } from "./word";
 export const RETRY_OFFSET = 10;
 export const PRACTICE_CARD_COUNT = 10;
 
+/** `daily` is the scheduled session. The other modes are extra practice. */
+export const SESSION_MODES = ["daily", "soonestDue", "mostForgotten"] as const;
+export type SessionMode = (typeof SESSION_MODES)[number];
+
 export type SessionStep = {
   card: Card;
   outcome: AnswerOutcome;

@@ -1,0 +1,65 @@
+import pLimit from "p-limit";
+import { z } from "zod";
+import { createStore, type StoreApi } from "zustand/vanilla";
+
+import { DEFAULT_PREFERENCES, type Settings, settingsSchema } from "@/domain/preferences";
+import { type KeyValueStorage, readJsonItem } from "@/services/keyValueStorage";
+
+export const SETTINGS_STORAGE_KEY = "settings";
+
+export type SettingsState = {
+  settings: Settings;
+  /** Applies `changes` at once. If they cannot be stored, reverts them and rejects. */
+  updateSettings: (changes: Partial<Settings>) => Promise<void>;
+};
+export type SettingsStore = StoreApi<SettingsState>;
+
+export async function loadSettingsStore(
+  storage: KeyValueStorage,
+  createId: () => string
+): Promise<SettingsStore> {
+  const defaults: Settings = {
+    ...DEFAULT_PREFERENCES,
+    installId: createId(),
+    chatUsedToday: 0,
+    chatDay: null,
+  };
+  const storedFields = parseValidFields(await readJsonItem(storage, SETTINGS_STORAGE_KEY));
+  let savedSettings: Settings = { ...defaults, ...storedFields };
+
+  const enqueue = pLimit(1);
+  const store = createStore<SettingsState>((set, get) => ({
+    settings: savedSettings,
+    async updateSettings(changes) {
+      set({ settings: { ...get().settings, ...changes } });
+      try {
+        await enqueue(async () => {
+          const nextSettings = { ...savedSettings, ...changes };
+          await storage.setItem(SETTINGS_STORAGE_KEY, JSON.stringify(nextSettings));
+          savedSettings = nextSettings;
+        });
+      } catch (error) {
+        set({ settings: savedSettings });
+        throw error;
+      }
+    },
+  }));
+
+  if (!storedFields.installId) {
+    // A full disk must not prevent the start. The next successful update stores the id.
+    await store
+      .getState()
+      .updateSettings({})
+      .catch(() => {});
+  }
+  return store;
+}
+
+/** Validates field by field, so that one corrupt value does not discard the others. */
+function parseValidFields(json: unknown): Partial<Settings> {
+  const stored = z.record(z.string(), z.unknown()).catch({}).parse(json);
+  const validEntries = Object.entries(settingsSchema.shape)
+    .filter(([field, schema]) => schema.safeParse(stored[field]).success)
+    .map(([field]) => [field, stored[field]]);
+  return Object.fromEntries(validEntries);
+}
