@@ -8,8 +8,7 @@ import type { ServerConfig } from "./config";
 import {
   decrementInstallCounter,
   deleteCountersBefore,
-  incrementInstallCounter,
-  incrementModelCallCounter,
+  incrementCounters,
   type InstallCounter,
 } from "./database/counters";
 import { HttpError } from "./httpError";
@@ -44,35 +43,36 @@ export function createQuotas({ pool, config, log, getTime }: QuotaOptions) {
     upload: config.DAILY_UPLOAD_LIMIT,
   };
 
-  /** Consumes one of the install's daily uses, runs `task`, and refunds the use if it rejects. */
-  async function runWithInstallQuota<Result>(
+  /**
+   * Consumes one of the install's daily uses, runs `task`, and refunds the use if it rejects. The
+   * model call counter is never refunded, because a vendor also bills abandoned calls.
+   */
+  async function runWithQuota<Result>(
     { installId, feature, localDate }: QuotaRequest,
     task: (remainingCount: number) => Promise<Result>
   ): Promise<Result> {
-    const counter = {
-      installId,
-      feature,
-      date: clampLocalDate(localDate, toServerDate(getTime())),
-    };
-    const usedCount = await incrementInstallCounter(pool, counter, installLimits[feature]);
-    if (usedCount === null) {
+    const serverDate = toServerDate(getTime());
+    const counter = { installId, feature, date: clampLocalDate(localDate, serverDate) };
+    const installLimit = installLimits[feature];
+    const modelCallLimit = config.DAILY_MODEL_CALL_LIMIT;
+    const usage = await incrementCounters(pool, counter, {
+      installLimit,
+      modelCallLimit,
+      serverDate,
+    });
+    if (usage === null) {
       throw new InstallQuotaError(feature);
     }
     try {
-      return await task(installLimits[feature] - usedCount);
+      if (usage.isModelCallLimitReached) {
+        throw new HttpError(429, "The server has reached DAILY_MODEL_CALL_LIMIT");
+      }
+      return await task(installLimit - usage.usedCount);
     } catch (taskError) {
       await decrementInstallCounter(pool, counter).catch((error: unknown) =>
         log.error({ error: describeError(error) }, "Refund failed")
       );
       throw taskError;
-    }
-  }
-
-  /** Never refunded: a vendor also bills calls that were abandoned or returned malformed output. */
-  async function consumeModelCall(): Promise<void> {
-    const date = toServerDate(getTime());
-    if (!(await incrementModelCallCounter(pool, date, config.DAILY_MODEL_CALL_LIMIT))) {
-      throw new HttpError(429, "The server has reached DAILY_MODEL_CALL_LIMIT");
     }
   }
 
@@ -83,6 +83,6 @@ export function createQuotas({ pool, config, log, getTime }: QuotaOptions) {
     );
   }
 
-  return { runWithInstallQuota, consumeModelCall, deleteExpiredCounters };
+  return { runWithQuota, deleteExpiredCounters };
 }
 export type Quotas = ReturnType<typeof createQuotas>;

@@ -8,21 +8,55 @@ export interface InstallCounter {
   date: LocalDate;
 }
 
-/** Returns the new count, or null when the counter is already at `limit`. */
-export async function incrementInstallCounter(
+interface CounterLimits {
+  installLimit: number;
+  modelCallLimit: number;
+  /** The date of the model call counter. */
+  serverDate: LocalDate;
+}
+
+interface IncrementResult {
+  usedCount: number;
+  /** When true, only the install's counter was incremented. */
+  isModelCallLimitReached: boolean;
+}
+
+// Every model call locks the same row until its commit, so waiting for the disk would cap the
+// throughput of all instances. With synchronous_commit off, a PostgreSQL crash can lose the last
+// increments, which gives away a few uses.
+const INCREMENT_COUNTERS_SQL = `
+  WITH install AS (
+    INSERT INTO install_counters AS counter (date, install_id, feature, used_count)
+    VALUES ($1, $2, $3, 1)
+    ON CONFLICT (date, install_id, feature) DO UPDATE SET used_count = counter.used_count + 1
+    WHERE counter.used_count < $4
+    RETURNING used_count, feature <> 'upload' AS calls_model
+  ), model_call AS (
+    INSERT INTO model_call_counters AS counter (date, used_count)
+    SELECT $5, 1 FROM install, set_config('synchronous_commit', 'off', true) WHERE calls_model
+    ON CONFLICT (date) DO UPDATE SET used_count = counter.used_count + 1
+    WHERE counter.used_count < $6
+    RETURNING used_count
+  )
+  SELECT used_count AS "usedCount",
+    calls_model AND NOT EXISTS (SELECT FROM model_call) AS "isModelCallLimitReached"
+  FROM install`;
+
+/**
+ * Increments the install's counter and, for an AI feature, the model call counter. Returns null
+ * and changes nothing when the install's counter is already at `installLimit`.
+ */
+export async function incrementCounters(
   pool: Pool,
   { date, installId, feature }: InstallCounter,
-  limit: number
-): Promise<number | null> {
-  const { rows } = await pool.query<{ used_count: number }>(
-    `INSERT INTO install_counters AS counter (date, install_id, feature, used_count)
-     VALUES ($1, $2, $3, 1)
-     ON CONFLICT (date, install_id, feature) DO UPDATE SET used_count = counter.used_count + 1
-     WHERE counter.used_count < $4
-     RETURNING used_count`,
-    [date, installId, feature, limit]
-  );
-  return rows[0]?.used_count ?? null;
+  { installLimit, modelCallLimit, serverDate }: CounterLimits
+): Promise<IncrementResult | null> {
+  const { rows } = await pool.query<IncrementResult>({
+    name: "increment-counters",
+    text: INCREMENT_COUNTERS_SQL,
+    values: [date, installId, feature, installLimit, serverDate, modelCallLimit],
+  });
+  return rows[0] ?? null;
 }
 
 export async function decrementInstallCounter(
@@ -34,28 +68,6 @@ export async function decrementInstallCounter(
      WHERE date = $1 AND install_id = $2 AND feature = $3`,
     [date, installId, feature]
   );
-}
-
-/**
- * Returns false when the counter is already at `limit`.
- *
- * Every model call locks the same row until its commit, so waiting for the disk would cap the
- * throughput of all instances. With an asynchronous commit, a PostgreSQL crash loses the counts of
- * its last moments.
- */
-export async function incrementModelCallCounter(
-  pool: Pool,
-  date: LocalDate,
-  limit: number
-): Promise<boolean> {
-  const { rowCount } = await pool.query(
-    `INSERT INTO model_call_counters AS counter (date, used_count)
-     SELECT $1, 1 FROM set_config('synchronous_commit', 'off', true)
-     ON CONFLICT (date) DO UPDATE SET used_count = counter.used_count + 1
-     WHERE counter.used_count < $2`,
-    [date, limit]
-  );
-  return rowCount === 1;
 }
 
 export async function deleteCountersBefore(pool: Pool, date: LocalDate): Promise<void> {

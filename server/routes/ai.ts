@@ -17,23 +17,10 @@ export async function registerAiRoutes(
 ) {
   const model = createModelClient(config);
 
-  async function callModel<Output>(
-    signal: AbortSignal,
-    call: () => Promise<Output>
-  ): Promise<Output> {
-    await quotas.consumeModelCall();
-    try {
-      return await call();
-    } catch (cause) {
-      signal.throwIfAborted();
-      throw new HttpError(502, "The model failed or returned invalid output", { cause });
-    }
-  }
-
   app.post(API_PATHS.fill, async (request, reply): Promise<FillResponse> => {
     const body = parseRequest(fillRequestSchema, request.body);
     const signal = createRequestSignal(reply, config.MODEL_TIMEOUT_MS);
-    return quotas.runWithInstallQuota({ installId: body.installId, feature: "fill" }, () =>
+    return quotas.runWithQuota({ installId: body.installId, feature: "fill" }, () =>
       callModel(signal, () => model.fillWord(body, signal))
     );
   });
@@ -41,7 +28,7 @@ export async function registerAiRoutes(
   app.post(API_PATHS.check, async (request, reply): Promise<CheckResponse> => {
     const body = parseRequest(checkRequestSchema, request.body);
     const signal = createRequestSignal(reply, config.MODEL_TIMEOUT_MS);
-    return quotas.runWithInstallQuota({ installId: body.installId, feature: "check" }, () =>
+    return quotas.runWithQuota({ installId: body.installId, feature: "check" }, () =>
       callModel(signal, () => model.checkSentence(body, signal))
     );
   });
@@ -50,7 +37,7 @@ export async function registerAiRoutes(
     const body = parseRequest(chatRequestSchema, request.body);
     const signal = createRequestSignal(reply, config.MODEL_TIMEOUT_MS);
     try {
-      return await quotas.runWithInstallQuota(
+      return await quotas.runWithQuota(
         { installId: body.installId, feature: "chat", localDate: body.localDate },
         async (remaining) => {
           const output = await callModel(signal, () => model.continueChat(body, signal));
@@ -64,4 +51,17 @@ export async function registerAiRoutes(
       throw error;
     }
   });
+}
+
+/** Turns a failure of `call` into the abort reason of `signal`, or else into a 502. */
+async function callModel<Output>(
+  signal: AbortSignal,
+  call: () => Promise<Output>
+): Promise<Output> {
+  try {
+    return await call();
+  } catch (cause) {
+    signal.throwIfAborted();
+    throw new HttpError(502, "The model failed or returned invalid output", { cause });
+  }
 }

@@ -54,7 +54,7 @@ export async function registerMediaRoutes(
     }
     // The Host header is chosen by the client, so it never goes into the URL.
     const baseUrl = config.PUBLIC_URL ?? app.listeningOrigin;
-    const id = await quotas.runWithInstallQuota({ installId, feature: "upload" }, () =>
+    const id = await quotas.runWithQuota({ installId, feature: "upload" }, () =>
       storeRecording(audio)
     );
     const response: UploadResponse = { url: `${baseUrl}${API_PATHS.media}/${id}` };

@@ -69,6 +69,13 @@ test("an install over its limit does not use up DAILY_MODEL_CALL_LIMIT", async (
   assert.equal(await sendChat(client), 9);
 });
 
+test("uploads continue after DAILY_MODEL_CALL_LIMIT is reached", async (context) => {
+  const { client } = await startTestServer(context, { DAILY_MODEL_CALL_LIMIT: "1" });
+  await client.fillWord(FILL_REQUEST);
+
+  await assert.doesNotReject(client.uploadRecording(INSTALL_ID, RECORDING));
+});
+
 async function fillFromAddress(baseUrl: string, address: string): Promise<number> {
   const headers = { "x-forwarded-for": address };
   return (await postJson(`${baseUrl}/ai/fill`, JSON.stringify(FILL_REQUEST), { headers })).status;
