@@ -49,7 +49,9 @@ async function selectDayActivities(connection: SqlConnection, clauses: string, p
     `SELECT * FROM dayActivities ${clauses}`,
     params
   );
-  return rows.map(
-    (row): DayActivity => ({ ...row, studied: row.studied === 1, freezeUsed: row.freezeUsed === 1 })
-  );
+  return rows.map((row): DayActivity => ({
+    ...row,
+    studied: row.studied === 1,
+    freezeUsed: row.freezeUsed === 1,
+  }));
 }

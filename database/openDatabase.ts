@@ -1,4 +1,9 @@
-import { CONNECTION_PRAGMAS, createDatabase, type Database, type SqlConnection } from "./connection";
+import {
+  CONNECTION_PRAGMAS,
+  createDatabase,
+  type Database,
+  type SqlConnection,
+} from "./connection";
 import { migrateDatabase } from "./migrations";
 import { type PackContent, syncPackContent } from "./packContent";
 

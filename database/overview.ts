@@ -26,8 +26,11 @@ export async function loadHomeOverview(
   const todayActivity = await getDayActivity(connection, today);
   const quota = getNewWordQuota(todayActivity, newPerDay);
   const availableNewCount = await countNewCards(connection, Math.max(quota, 1));
-  const activePacks = (await listPackProgress(connection, wordCounts)).filter((pack) => pack.active);
+  const activePacks = (await listPackProgress(connection, wordCounts)).filter(
+    (pack) => pack.active
+  );
   return {
+    today,
     wordCounts,
     activePacks,
     todayActivity,
@@ -44,6 +47,7 @@ export async function loadHomeOverview(
 export async function loadStatsOverview(connection: SqlConnection, today: LocalDate) {
   const calendarDays = await listRecentDayActivities(connection, today, countCalendarDays(today));
   return {
+    today,
     calendarDays,
     week: summarizeWeek(calendarDays),
     wordCounts: await listWordCounts(connection),

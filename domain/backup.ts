@@ -33,6 +33,16 @@ export const backupSchema = z.object({
 });
 export type Backup = z.infer<typeof backupSchema>;
 
+/** The figures that the learner sees before confirming an import. */
+export function summarizeBackup(backup: Backup) {
+  return {
+    startedWordCount: backup.progress.filter((progress) => progress.state !== "new").length,
+    ownWordCount: backup.words.filter((word) => word.source === "own").length,
+    reviewCount: backup.reviewLogs.filter((log) => log.result !== "setAside").length,
+    chatCount: backup.chatThreads.length,
+  };
+}
+
 export type BackupErrorReason =
   | "tooLarge"
   | "empty"

@@ -32,5 +32,7 @@ export const settingsSchema = preferencesSchema.extend({
   installId: z.uuid(),
   chatUsedToday: z.int().nonnegative(),
   chatDay: localDateSchema.nullable(),
+  /** The reminder is off because the notification permission was denied or revoked. */
+  isReminderDenied: z.boolean(),
 });
 export type Settings = z.infer<typeof settingsSchema>;

@@ -1,6 +1,12 @@
 import { z } from "zod";
 
-import { addLocalDays, listLocalDates, type LocalDate, localDateSchema, toLocalDate } from "./localDate";
+import {
+  addLocalDays,
+  listLocalDates,
+  type LocalDate,
+  localDateSchema,
+  toLocalDate,
+} from "./localDate";
 import { type TimeOfDay, timeOfDaySchema, toInstant } from "./timeOfDay";
 
 /** iOS keeps 64 pending notifications. */

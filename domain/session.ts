@@ -21,7 +21,7 @@ export type SessionStep = {
 /** `queue[0]` is the current card. `steps` is the undo stack, oldest first. */
 export type Session = { queue: Card[]; steps: SessionStep[] };
 
-export type SessionSummary = {
+export type SessionTotals = {
   reviewedCount: number;
   correctCount: number;
   setAsideCount: number;
@@ -68,7 +68,7 @@ export function getSessionProgress(session: Session): { doneCount: number; total
 }
 
 /** Counts each word once, by its first answer. */
-export function summarizeSession(session: Session): SessionSummary {
+export function summarizeSession(session: Session): SessionTotals {
   const answeredWordIds = new Set<string>();
   const wordsByResult: Record<AnswerResult, Word[]> = { knew: [], forgot: [], setAside: [] };
   for (const { card, outcome } of session.steps) {

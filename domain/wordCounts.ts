@@ -33,7 +33,9 @@ export function countLearnedWords(wordCounts: WordCount[]): number {
 /** Pack progress counts learned and set-aside words. */
 export function countPackProgress(wordCounts: WordCount[], packId: Level): number {
   return sumCounts(
-    wordCounts.filter((row) => row.packId === packId && (isLearned(row) || row.state === "setAside"))
+    wordCounts.filter(
+      (row) => row.packId === packId && (isLearned(row) || row.state === "setAside")
+    )
   );
 }
 

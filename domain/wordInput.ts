@@ -2,8 +2,16 @@ import { z } from "zod";
 
 import { levelSchema, partOfSpeechSchema, WORD_LIMITS } from "./word";
 
-/** The `message` of every issue that these schemas report. The form translates it. */
-export type WordInputError = "required" | "tooLong" | "tooMany" | "turkishLetter" | "notEnglish";
+/** The form translates these codes. The schemas report one as the `message` of each issue. */
+export const WORD_INPUT_ERRORS = [
+  "required",
+  "tooLong",
+  "tooMany",
+  "turkishLetter",
+  "notEnglish",
+  "duplicate",
+] as const;
+type WordInputError = (typeof WORD_INPUT_ERRORS)[number];
 
 // "ç", "ö" and "ü" are absent because English loanwords use them: façade, Möbius, über.
 const TURKISH_ONLY_LETTER_PATTERN = /[ıİğĞşŞ]/;

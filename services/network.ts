@@ -1,8 +1,8 @@
 import NetInfo from "@react-native-community/netinfo";
 
 export interface Network {
-  isOnline(): boolean;
-  subscribe(listener: () => void): () => void;
+  isOnline: () => boolean;
+  subscribe: (listener: () => void) => () => void;
 }
 
 export function createPhoneNetwork(): Network {

@@ -14,7 +14,7 @@ import type { TimePickerComponent } from "./TimePicker";
 /** Everything that the app takes from the device. An entry point hands it to `App`. */
 export interface Services {
   openConnection(): Promise<SqlConnection>;
-  createId(): string;
+  createId: () => string;
   /** Returns an ISO 639 code, such as `tr`. */
   getDeviceLanguage(): string;
   openSystemSettings(): Promise<void>;

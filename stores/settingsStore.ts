@@ -23,6 +23,7 @@ export async function loadSettingsStore(
     installId: createId(),
     chatUsedToday: 0,
     chatDay: null,
+    isReminderDenied: false,
   };
   const storedFields = parseValidFields(await readJsonItem(storage, SETTINGS_STORAGE_KEY));
   let savedSettings: Settings = { ...defaults, ...storedFields };

@@ -1,0 +1,2 @@
+/** Reanimated skips these animations when Reduce Motion is on. */
+export const ANIMATION_DURATION_MS = 250;

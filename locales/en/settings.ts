@@ -1,0 +1,73 @@
+export const settingsText = {
+  settings: {
+    title: "Settings",
+    reminder: "REMINDER",
+    study: "STUDY",
+    language: "LANGUAGE",
+    data: "YOUR DATA",
+    about: "ABOUT",
+    newPerDay: "New words a day",
+    speechRate: "Speech speed",
+    speechSample: "Play a sample",
+    speechHint: "No sound? Check the volume and silent mode.",
+    decrease: "Decrease: {{title}}",
+    increase: "Increase: {{title}}",
+    languages: {
+      system: "Same as the phone",
+      tr: "Türkçe",
+      en: "English",
+    },
+    dataHint: "There is no account, so a backup file is how you move to a new phone.",
+    reset: "Reset all progress",
+    resetTitle: "Reset all progress?",
+    resetMessage:
+      "Your boxes, review history, activity and streak are cleared. Your own words, active packs, chats and settings stay. This cannot be undone.",
+    resetConfirm: "Reset",
+    resetDoneTitle: "Progress reset",
+    resetDoneMessage: "Every word is new again.",
+    version: "Beşkutu {{version}}",
+  },
+  reminder: {
+    toggle: "Daily reminder",
+    toggleHint: "Skipped once you have studied",
+    time: "At about",
+    denied: "Notifications are off for Beşkutu, so the reminder is off too.",
+    notification: {
+      title: "Your boxes are waiting",
+      body: "A few minutes today keeps your words fresh.",
+      channelName: "Daily reminder",
+    },
+  },
+  backup: {
+    export: "Export a backup",
+    import: "Import a backup",
+    exportFailed: "Couldn't export",
+    importFailed: "Couldn't import",
+    steps: {
+      exporting: "Preparing your backup…",
+      checking: "Checking the file…",
+      restoring: "Restoring your data…",
+    },
+    confirmTitle: "Replace your data with this backup?",
+    confirm: "Replace",
+    confirmMessage:
+      "Backup of {{date}}\n\nStarted words: {{startedWordCount, number}}\nOwn words: {{ownWordCount, number}}\nReviews: {{reviewCount, number}}\nChats: {{chatCount, number}}\n\nEverything now in the app is replaced. This cannot be undone.",
+    importedTitle: "Backup restored",
+    importedMessage: "Your words, progress and settings are in place.",
+    preferencesPending:
+      "Your words and progress are in place. The settings follow when you next open Beşkutu.",
+    errors: {
+      tooLarge: "The file is larger than {{megabytes}} MB.",
+      empty: "The file is empty.",
+      notUtf8:
+        "The file is not UTF-8 text. Choose the file that Beşkutu exported, or save it again as UTF-8.",
+      notJson: "This is not a JSON file. Choose the file that Beşkutu exported.",
+      truncated: "The file is cut short or damaged. Copy it to this phone again.",
+      otherApp: "This file is not a Beşkutu backup.",
+      newerVersion: "A newer version of Beşkutu made this backup. Update the app first.",
+      invalidValue: "The file has a missing or invalid value: {{path}}",
+      duplicateKey: "The file holds the same record twice: {{path}}",
+      brokenReference: "A record in the file depends on one that is missing: {{path}}",
+    },
+  },
+};

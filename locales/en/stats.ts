@@ -1,0 +1,47 @@
+export const statsText = {
+  stats: {
+    learned: "learned",
+    recall: "recall, 7 days",
+    longestStreak: "longest streak",
+    frozenDay: "Freeze",
+    emptyTitle: "No statistics yet",
+    emptyMessage: "Your boxes and your week appear here after your first answer.",
+    emptyAction: "Start studying",
+    distribution: {
+      title: "Words per box",
+      notStarted: "{{count, number}} not started",
+      allLevels: "All",
+    },
+    week: {
+      title: "Last 7 days",
+      today: "Today",
+      day: "{{knewCount}} known, {{forgotCount}} forgotten",
+      more: "{{count, number}} more than the 7 days before",
+      fewer: "{{count, number}} fewer than the 7 days before",
+      same: "The same as the 7 days before",
+      empty: "Study today to fill the first bar.",
+      reviews_one: "review",
+      reviews_other: "reviews",
+      recall: "recall",
+    },
+    forgotten: {
+      title: "Most forgotten",
+      practice: "Practice",
+      empty: "Nothing forgotten so far. Words that keep slipping will be listed here.",
+    },
+    forecast: {
+      title: "Coming up",
+      due_one: "{{count, number}} review due",
+      due_other: "{{count, number}} reviews due",
+      summary: "Next 7 days: {{note}}",
+    },
+    calendar: {
+      title: "Last {{count}} weeks",
+      studied_one: "{{count}} day studied",
+      studied_other: "{{count}} days studied",
+      frozen_one: "{{count}} day saved by a freeze",
+      frozen_other: "{{count}} days saved by a freeze",
+      intensity: "Fewer to more reviews",
+    },
+  },
+};

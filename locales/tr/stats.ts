@@ -1,0 +1,46 @@
+import type { statsText as english } from "@/locales/en/stats";
+import type { TurkishTranslation } from "@/locales/turkishTranslation";
+
+export const statsText: TurkishTranslation<typeof english> = {
+  stats: {
+    learned: "öğrenilen",
+    recall: "hatırlama, 7 gün",
+    longestStreak: "en uzun seri",
+    frozenDay: "Koruma",
+    emptyTitle: "Henüz istatistik yok",
+    emptyMessage: "İlk cevabından sonra kutularını ve haftanı burada göreceksin.",
+    emptyAction: "Çalışmaya başla",
+    distribution: {
+      title: "Kutulardaki kelimeler",
+      notStarted: "{{count, number}} başlanmadı",
+      allLevels: "Tümü",
+    },
+    week: {
+      title: "Son 7 gün",
+      today: "Bugün",
+      day: "{{knewCount}} bilinen, {{forgotCount}} unutulan",
+      more: "Önceki 7 günden {{count, number}} fazla",
+      fewer: "Önceki 7 günden {{count, number}} eksik",
+      same: "Önceki 7 günle aynı",
+      empty: "Bugün çalış, ilk çubuğu doldur.",
+      reviews: "tekrar",
+      recall: "hatırlama",
+    },
+    forgotten: {
+      title: "En çok unuttukların",
+      practice: "Çalış",
+      empty: "Şimdilik unuttuğun kelime yok. Aklında kalmayanlar burada sıralanacak.",
+    },
+    forecast: {
+      title: "Yaklaşan tekrarlar",
+      due: "{{count, number}} tekrar",
+      summary: "Önümüzdeki 7 gün: {{note}}",
+    },
+    calendar: {
+      title: "Son {{count}} hafta",
+      studied: "{{count}} gün çalıştın",
+      frozen: "{{count}} gün koruma kullanıldı",
+      intensity: "Azdan çoğa tekrar",
+    },
+  },
+};

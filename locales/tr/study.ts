@@ -1,0 +1,30 @@
+import type { studyText as english } from "@/locales/en/study";
+import type { TurkishTranslation } from "@/locales/turkishTranslation";
+
+export const studyText: TurkishTranslation<typeof english> = {
+  study: {
+    close: "Çalışmayı bitir",
+    progress: "Çalışma ilerlemesi",
+    undo: "Son cevabı geri al",
+    newWord: "Yeni kelime",
+    tapHint: "Anlamını görmek için dokun",
+    reveal: "Anlamını göster",
+    alreadyKnow: "Zaten biliyorum",
+    againToday: "bugün yine",
+    emptyTitle: "Şu an çalışacak kelime yok",
+    emptyMessage: "Sıradakileri ana ekranda görebilirsin.",
+    saveError: {
+      diskFull: "Kaydedilemedi: telefonunda yer kalmadı. Biraz yer açıp tekrar dene.",
+      unknown: "Kaydedilemedi. Lütfen tekrar dene.",
+    },
+  },
+  summary: {
+    title: "ÇALIŞMA TAMAMLANDI",
+    reviewed: "çalışılan",
+    correct: "bilinen",
+    forgotten: "unutulan",
+    dueTomorrow: "Yarın {{count, number}} tekrar",
+    setAside: "{{count, number}} kelime kenara ayrıldı",
+    forgottenLabel: "BUGÜN UNUTTUKLARIN",
+  },
+};
