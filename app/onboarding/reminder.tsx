@@ -1,0 +1,71 @@
+import { useLocalSearchParams } from "expo-router";
+import { useTranslation } from "react-i18next";
+
+import { Button } from "@/components/button/Button";
+import { CardBox } from "@/components/card-box/CardBox";
+import { Header } from "@/components/header/Header";
+import { Introduction } from "@/components/introduction/Introduction";
+import { ListRow } from "@/components/list-row/ListRow";
+import { ListSurface } from "@/components/list-surface/ListSurface";
+import { ReminderDeniedNotice } from "@/components/reminder-denied-notice/ReminderDeniedNotice";
+import { ReminderTimeRow } from "@/components/reminder-time-row/ReminderTimeRow";
+import { Screen } from "@/components/screen/Screen";
+import { ScrollContent } from "@/components/scroll-content/ScrollContent";
+import { Section } from "@/components/section/Section";
+import { LEVELS } from "@/domain/word";
+import { useCompleteOnboarding } from "@/hooks/useOnboarding";
+import { useReminderToggle } from "@/hooks/useReminderToggle";
+
+export default function ReminderScreen() {
+  const { t } = useTranslation();
+  const params = useLocalSearchParams<{ levels?: string }>();
+  const levels = LEVELS.filter((level) => params.levels?.includes(level));
+  const completeOnboarding = useCompleteOnboarding();
+  const { setReminderOn, isRequesting } = useReminderToggle();
+
+  async function completeWithReminder() {
+    if (await setReminderOn(true)) {
+      await completeOnboarding(levels);
+    }
+  }
+
+  const footer = (
+    <>
+      <Button
+        icon="bell"
+        label={t("onboarding.remindMe")}
+        isLoading={isRequesting}
+        onPress={() => void completeWithReminder()}
+      />
+      <Button
+        variant="text"
+        label={t("onboarding.notNow")}
+        onPress={() => void completeOnboarding(levels)}
+      />
+    </>
+  );
+  return (
+    <Screen header={<Header />} footer={footer}>
+      <ScrollContent>
+        <Introduction
+          title={t("onboarding.reminderTitle")}
+          message={t("onboarding.reminderMessage")}
+        />
+        <ReminderDeniedNotice />
+        <ListSurface>
+          <ReminderTimeRow />
+        </ListSurface>
+        <Section label={t("onboarding.previewLabel")}>
+          <ListSurface>
+            <ListRow
+              leading={<CardBox box={5} cardCount={3} width={40} />}
+              title={t("reminder.notification.title")}
+              titleFont="semibold"
+              subtitle={t("reminder.notification.body")}
+            />
+          </ListSurface>
+        </Section>
+      </ScrollContent>
+    </Screen>
+  );
+}

@@ -1,0 +1,48 @@
+import { useTranslation } from "react-i18next";
+import { View } from "react-native";
+
+import { AppText } from "@/components/app-text/AppText";
+import { LARGE_TEXT_FONT_SCALE, TEXT_STYLES } from "@/constants/typography";
+import type { Word } from "@/domain/word";
+
+/** The width of an average semibold letter, as a share of the font size, with some margin. */
+const LETTER_WIDTH_RATIO = 0.58;
+const MIN_FONT_SIZE = 22;
+const MAX_LINE_COUNT = 3;
+
+type HeadwordProps = {
+  word: Pick<Word, "english" | "partOfSpeech">;
+  variant: "display" | "largeTitle";
+  availableWidth: number;
+  isCentered?: boolean;
+};
+
+/** Shrinks a long word to `availableWidth`, so that it does not break between its letters. */
+export function Headword({ word, variant, availableWidth, isCentered }: HeadwordProps) {
+  const { t } = useTranslation();
+  const lineLength = Math.max(
+    word.english.length / MAX_LINE_COUNT,
+    ...word.english.split(" ").map((part) => part.length)
+  );
+  const fittingSize = availableWidth / (lineLength * LETTER_WIDTH_RATIO);
+  const fontSize = Math.max(Math.min(fittingSize, TEXT_STYLES[variant].fontSize), MIN_FONT_SIZE);
+  return (
+    <View>
+      <AppText
+        variant={variant}
+        role="heading"
+        accessibilityLanguage="en"
+        isCentered={isCentered}
+        maxFontSizeMultiplier={Math.max(Math.min(fittingSize / fontSize, LARGE_TEXT_FONT_SCALE), 1)}
+        style={{ fontSize, lineHeight: Math.round(fontSize * 1.25) }}
+      >
+        {word.english}
+      </AppText>
+      {word.partOfSpeech && (
+        <AppText font="italic" color="textMuted" isCentered={isCentered}>
+          {t(`partsOfSpeech.${word.partOfSpeech}`)}
+        </AppText>
+      )}
+    </View>
+  );
+}

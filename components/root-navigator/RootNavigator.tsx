@@ -1,0 +1,32 @@
+import { DefaultTheme, Stack, ThemeProvider } from "expo-router";
+
+import { QueryView } from "@/components/query-view/QueryView";
+import { useColors } from "@/hooks/useColors";
+import { useIsOnboarded } from "@/hooks/useOnboarding";
+import { useReminderSync } from "@/hooks/useReminderSync";
+
+export function RootNavigator() {
+  const colors = useColors();
+  const isOnboardedQuery = useIsOnboarded();
+  useReminderSync();
+
+  const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.canvas } };
+  return (
+    <ThemeProvider value={theme}>
+      <QueryView query={isOnboardedQuery}>
+        {(isOnboarded) => (
+          <Stack screenOptions={{ headerShown: false }}>
+            <Stack.Protected guard={isOnboarded}>
+              <Stack.Screen name="(tabs)" />
+              {/* The iOS back gesture would compete with the swipe on a card. */}
+              <Stack.Screen name="study" options={{ gestureEnabled: false }} />
+            </Stack.Protected>
+            <Stack.Protected guard={!isOnboarded}>
+              <Stack.Screen name="onboarding" />
+            </Stack.Protected>
+          </Stack>
+        )}
+      </QueryView>
+    </ThemeProvider>
+  );
+}

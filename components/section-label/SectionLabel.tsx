@@ -1,0 +1,5 @@
+import { AppText, type AppTextProps } from "@/components/app-text/AppText";
+
+export function SectionLabel(props: AppTextProps) {
+  return <AppText variant="label" color="textMuted" role="heading" {...props} />;
+}

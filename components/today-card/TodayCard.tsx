@@ -1,0 +1,85 @@
+import { router } from "expo-router";
+import { useTranslation } from "react-i18next";
+import { StyleSheet, View } from "react-native";
+
+import { AppText } from "@/components/app-text/AppText";
+import { Button } from "@/components/button/Button";
+import { Figure } from "@/components/figure/Figure";
+import { SectionLabel } from "@/components/section-label/SectionLabel";
+import { Surface } from "@/components/surface/Surface";
+import type { HomeOverview } from "@/database/overview";
+import { useColors } from "@/hooks/useColors";
+import { useFormat } from "@/hooks/useFormat";
+
+import { DoneMessage } from "./DoneMessage";
+
+export function TodayCard({ overview }: { overview: HomeOverview }) {
+  const { t } = useTranslation();
+  const colors = useColors();
+  const { formatDate, formatNumber, toCapitals } = useFormat();
+  const { today, dueCount, newCount, nextDue, hasWordSource, hasNewWords } = overview;
+  const hasCards = dueCount + newCount > 0;
+  const valueVariant = dueCount < 1000 ? "display" : "largeTitle";
+  return (
+    <Surface>
+      <SectionLabel>
+        {t("home.today", { date: toCapitals(formatDate(today, "weekdayAndDay")) })}
+      </SectionLabel>
+      {hasCards || !hasWordSource ? (
+        <View style={styles.figures}>
+          <Figure
+            value={formatNumber(dueCount)}
+            caption={t("home.due")}
+            valueVariant={valueVariant}
+          />
+          <View style={[styles.separator, { backgroundColor: colors.border }]} />
+          <Figure
+            value={formatNumber(newCount)}
+            caption={t("home.new", { count: newCount })}
+            valueVariant={valueVariant}
+          />
+        </View>
+      ) : (
+        <DoneMessage overview={overview} />
+      )}
+
+      {hasCards && <Button label={t("home.study")} onPress={() => router.navigate("/study")} />}
+      {!hasCards && nextDue && (
+        <Button
+          variant={overview.todayActivity.studied ? "secondary" : "primary"}
+          label={t("home.extraPractice")}
+          onPress={() => router.navigate("/study?mode=soonestDue")}
+        />
+      )}
+      {!hasCards && !nextDue && hasNewWords && (
+        <Button label={t("home.changeLimit")} onPress={() => router.navigate("/settings")} />
+      )}
+
+      {!hasNewWords && (
+        <View style={styles.sources}>
+          <AppText color={hasWordSource ? "textMuted" : "text"} isCentered>
+            {hasWordSource ? t("home.allStarted") : t("home.empty")}
+          </AppText>
+          <Button
+            variant={hasCards || nextDue ? "text" : "primary"}
+            label={t("common.choosePack")}
+            onPress={() => router.navigate("/packs")}
+            style={styles.packButton}
+          />
+          <Button
+            variant="text"
+            label={t("common.addWord")}
+            onPress={() => router.navigate("/word/new")}
+          />
+        </View>
+      )}
+    </Surface>
+  );
+}
+
+const styles = StyleSheet.create({
+  figures: { flexDirection: "row", gap: 18, marginTop: -6 },
+  separator: { width: 1, marginTop: 6, marginBottom: 2 },
+  sources: { marginBottom: -10 },
+  packButton: { marginTop: 10 },
+});

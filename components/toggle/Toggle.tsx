@@ -1,0 +1,20 @@
+import { Switch } from "react-native";
+
+import { useColors } from "@/hooks/useColors";
+
+type ToggleProps = { label: string; value: boolean; onChange: (value: boolean) => void };
+
+export function Toggle({ label, value, onChange }: ToggleProps) {
+  const colors = useColors();
+  return (
+    <Switch
+      aria-label={label}
+      value={value}
+      onValueChange={onChange}
+      hitSlop={12}
+      trackColor={{ false: colors.border, true: colors.accent }}
+      thumbColor={colors.switchThumb}
+      ios_backgroundColor={colors.border}
+    />
+  );
+}
