@@ -5,13 +5,13 @@ import { AppText } from "@/components/app-text/AppText";
 import type { Box } from "@/domain/progress";
 import { useColors } from "@/hooks/useColors";
 
+import { TRAY_PATH } from "./trayPath";
+
 export const MAX_CARD_COUNT = 5;
 
 const VIEW_WIDTH = 56;
 const VIEW_HEIGHT = 64;
 const PLATE = { x: 18, y: 41, width: 20, height: 16 };
-const TRAY_PATH =
-  "M5 31h12.5a2 2 0 0 1 1.8 1.1l.9 1.8a2 2 0 0 0 1.8 1.1h12a2 2 0 0 0 1.8-1.1l.9-1.8a2 2 0 0 1 1.8-1.1H51a5 5 0 0 1 5 5v23a5 5 0 0 1-5 5H5a5 5 0 0 1-5-5V36a5 5 0 0 1 5-5z";
 
 type CardBoxProps = { box: Box; cardCount: number; width: number };
 

@@ -1,0 +1,14 @@
+import type { LaunchOptions } from "@playwright/test";
+import which from "which";
+
+const EXECUTABLE_NAMES = ["chromium", "chromium-browser", "google-chrome"];
+
+export function getChromiumOptions(): LaunchOptions {
+  const executablePath =
+    process.env.CHROMIUM_PATH ??
+    EXECUTABLE_NAMES.map((name) => which.sync(name, { nothrow: true })).find(Boolean);
+  if (!executablePath) {
+    throw new Error("Chromium is missing: put `chromium` on PATH, or set CHROMIUM_PATH");
+  }
+  return { executablePath, args: ["--disable-quic"] };
+}

@@ -1,0 +1,3 @@
+import type { Shot } from "./shot";
+
+export const AI_SHOTS: Shot[] = [];
