@@ -21,5 +21,13 @@ export type TextVariant = keyof typeof TEXT_STYLES;
 
 /** The largest font scale of text that has a fixed width, such as a tab or a chart label. */
 export const COMPACT_FONT_SCALE = 1.15;
-/** The largest font scale of headings, large numbers and the buttons that stay on screen. */
+/** The largest font scale of text that shares a row with a control or stays on screen. */
 export const LARGE_TEXT_FONT_SCALE = 1.35;
+
+/** Text that is already large grows less than the system asks. Other variants have no limit. */
+export const MAX_FONT_SCALES: Partial<Record<TextVariant, number>> = {
+  display: COMPACT_FONT_SCALE,
+  largeTitle: LARGE_TEXT_FONT_SCALE,
+  title: LARGE_TEXT_FONT_SCALE,
+  heading: 1.6,
+};

@@ -34,7 +34,7 @@ const DEMO_HISTORY = {
   firstDaysAgo: 60,
   lastDaysAgo: 1,
   missedDaysAgo: [3, 26, 27, 41],
-  newPerDay: 8,
+  newPerDay: 5,
 };
 const DEMO: Scenario = { levels: ["B1", "B2"], history: DEMO_HISTORY, ownWord: DEMO_WORD };
 

@@ -4,7 +4,7 @@ import type { ColorName } from "@/constants/colors";
 import {
   FONT_FAMILIES,
   type FontName,
-  LARGE_TEXT_FONT_SCALE,
+  MAX_FONT_SCALES,
   TEXT_STYLES,
   type TextVariant,
 } from "@/constants/typography";
@@ -27,10 +27,9 @@ export function AppText({
   ...textProps
 }: AppTextProps) {
   const colors = useColors();
-  const isLarge = TEXT_STYLES[variant].fontSize > TEXT_STYLES.heading.fontSize;
   return (
     <Text
-      maxFontSizeMultiplier={isLarge ? LARGE_TEXT_FONT_SCALE : undefined}
+      maxFontSizeMultiplier={MAX_FONT_SCALES[variant]}
       style={[
         TEXT_STYLES[variant],
         { color: colors[color] },

@@ -23,7 +23,7 @@ export type Bar = {
 };
 
 /** Lets a long label or value extend a little past its column before it wraps. */
-const TEXT_OVERHANG = 6;
+const TEXT_OVERHANG = 12;
 
 type BarColumnProps = Bar & {
   width: number;

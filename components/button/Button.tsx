@@ -5,8 +5,9 @@ import { Icon, type IconName } from "@/components/icon/Icon";
 import { Touchable } from "@/components/touchable/Touchable";
 import type { ColorName } from "@/constants/colors";
 import { BUTTON_HEIGHT, MIN_TOUCH_SIZE, PILL_RADIUS } from "@/constants/spacing";
-import { LARGE_TEXT_FONT_SCALE } from "@/constants/typography";
+import { COMPACT_FONT_SCALE, LARGE_TEXT_FONT_SCALE } from "@/constants/typography";
 import { useColors } from "@/hooks/useColors";
+import { useLayout } from "@/hooks/useLayout";
 
 type ButtonColors = { content: ColorName; background?: ColorName; border?: ColorName };
 
@@ -33,11 +34,12 @@ export type ButtonProps = {
 export function Button(props: ButtonProps) {
   const { label, onPress, variant = "primary", caption, icon, disabled, isLoading, style } = props;
   const colors = useColors();
+  const { isNarrow } = useLayout();
   const { content, background, border }: ButtonColors = VARIANTS[variant];
   const textProps = {
     color: content,
     isCentered: true,
-    maxFontSizeMultiplier: LARGE_TEXT_FONT_SCALE,
+    maxFontSizeMultiplier: isNarrow ? COMPACT_FONT_SCALE : LARGE_TEXT_FONT_SCALE,
   };
   return (
     <Touchable
@@ -62,7 +64,7 @@ export function Button(props: ButtonProps) {
         </AppText>
       </View>
       {caption && (
-        <AppText variant="caption" {...textProps}>
+        <AppText variant={isNarrow ? "small" : "caption"} {...textProps}>
           {caption}
         </AppText>
       )}
@@ -78,7 +80,7 @@ const styles = StyleSheet.create({
     paddingVertical: 6,
   },
   textButton: { minHeight: MIN_TOUCH_SIZE, paddingHorizontal: 8 },
-  captionedButton: { paddingHorizontal: 8 },
+  captionedButton: { paddingHorizontal: 4 },
   row: { flexDirection: "row", alignItems: "center", justifyContent: "center", gap: 6 },
   label: { flexShrink: 1 },
 });

@@ -6,15 +6,17 @@ import { BarChart } from "@/components/bar-chart/BarChart";
 import type { Bar } from "@/components/bar-chart/BarColumn";
 import { Chip } from "@/components/chip/Chip";
 import { StatsCard } from "@/components/stats-card/StatsCard";
-import { BOXES } from "@/domain/progress";
+import { type Box, BOXES } from "@/domain/progress";
 import { type Level, LEVELS } from "@/domain/word";
 import { getBoxDistribution, type WordCount } from "@/domain/wordCounts";
 import { useFormat } from "@/hooks/useFormat";
+import { useLayout } from "@/hooks/useLayout";
 import { useOpenWords } from "@/hooks/useOpenWords";
 
 export function DistributionCard({ wordCounts }: { wordCounts: WordCount[] }) {
   const { t } = useTranslation();
   const { formatStatus } = useFormat();
+  const { isNarrow } = useLayout();
   const openWords = useOpenWords();
   const [selectedLevel, setSelectedLevel] = useState<Level | null>(null);
 
@@ -26,11 +28,12 @@ export function DistributionCard({ wordCounts }: { wordCounts: WordCount[] }) {
     wordCounts.filter((row) => !level || row.level === level)
   );
 
+  const getBoxLabel = (box: Box) => (isNarrow ? String(box) : formatStatus(box));
   const bars = [...BOXES, "setAside" as const].map((status): Bar => {
     const count = distribution[status];
     return {
       segments: [{ value: count, color: status === "setAside" ? status : `box${status}` }],
-      label: formatStatus(status),
+      label: status === "setAside" ? t("stats.distribution.setAside") : getBoxLabel(status),
       description: `${formatStatus(status)}: ${t("common.wordCount", { count })}`,
       onPress: () => openWords({ statuses: [status], levels: level ? [level] : [] }),
     };

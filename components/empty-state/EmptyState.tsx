@@ -28,7 +28,14 @@ export function EmptyState({ title, message, action }: EmptyStateProps) {
 }
 
 const styles = StyleSheet.create({
-  content: { alignItems: "center", gap: 6, paddingHorizontal: 12, paddingBottom: 48 },
+  // The negative margin removes the space that the box keeps for cards.
+  content: {
+    alignItems: "center",
+    gap: 6,
+    marginTop: -28,
+    paddingHorizontal: 12,
+    paddingBottom: 56,
+  },
   title: { marginTop: 12 },
   action: { marginTop: 14, minWidth: 180, maxWidth: "100%" },
 });

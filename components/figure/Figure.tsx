@@ -1,7 +1,7 @@
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/app-text/AppText";
-import { LARGE_TEXT_FONT_SCALE, type TextVariant } from "@/constants/typography";
+import { COMPACT_FONT_SCALE, type TextVariant } from "@/constants/typography";
 
 type FigureProps = {
   value: string;
@@ -14,13 +14,22 @@ type FigureProps = {
 /** A number above its caption. Figures in a row share its width. */
 export function Figure(props: FigureProps) {
   const { value, caption, valueVariant = "title", captionVariant = "subhead", isCentered } = props;
-  const textProps = { isCentered, maxFontSizeMultiplier: LARGE_TEXT_FONT_SCALE };
   return (
     <View accessible aria-label={`${value} ${caption}`} style={styles.figure}>
-      <AppText variant={valueVariant} numberOfLines={1} adjustsFontSizeToFit {...textProps}>
+      <AppText
+        variant={valueVariant}
+        numberOfLines={1}
+        adjustsFontSizeToFit
+        isCentered={isCentered}
+      >
         {value}
       </AppText>
-      <AppText variant={captionVariant} color="textMuted" {...textProps}>
+      <AppText
+        variant={captionVariant}
+        color="textMuted"
+        isCentered={isCentered}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
+      >
         {caption}
       </AppText>
     </View>

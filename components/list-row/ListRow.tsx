@@ -4,7 +4,8 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/app-text/AppText";
 import { Icon, type IconName } from "@/components/icon/Icon";
 import { Touchable, type TouchableProps } from "@/components/touchable/Touchable";
-import type { FontName } from "@/constants/typography";
+import { type FontName, LARGE_TEXT_FONT_SCALE } from "@/constants/typography";
+import { useLayout } from "@/hooks/useLayout";
 
 export type ListRowProps = Partial<Omit<TouchableProps, "children" | "style">> & {
   title: string;
@@ -20,16 +21,22 @@ export type ListRowProps = Partial<Omit<TouchableProps, "children" | "style">> &
 export function ListRow(props: ListRowProps) {
   const { title, subtitle, titleFont, icon, isDestructive, leading, trailing, ...touchableProps } =
     props;
+  // On a small phone, larger text beside a control would break inside its words.
+  const maxFontScale = useLayout().isNarrow && trailing ? LARGE_TEXT_FONT_SCALE : undefined;
   const content = (
     <>
       {icon && <Icon name={icon} size={22} color={isDestructive ? "danger" : "textMuted"} />}
       {leading}
       <View style={styles.texts}>
-        <AppText font={titleFont} color={isDestructive ? "danger" : "text"}>
+        <AppText
+          maxFontSizeMultiplier={maxFontScale}
+          font={titleFont}
+          color={isDestructive ? "danger" : "text"}
+        >
           {title}
         </AppText>
         {subtitle && (
-          <AppText variant="subhead" color="textMuted">
+          <AppText variant="subhead" color="textMuted" maxFontSizeMultiplier={maxFontScale}>
             {subtitle}
           </AppText>
         )}

@@ -6,6 +6,7 @@ import { Icon, type IconName } from "@/components/icon/Icon";
 import { Touchable } from "@/components/touchable/Touchable";
 import type { ColorName } from "@/constants/colors";
 import { FIELD_RADIUS } from "@/constants/spacing";
+import { LARGE_TEXT_FONT_SCALE } from "@/constants/typography";
 import { useColors } from "@/hooks/useColors";
 
 const TONES = {
@@ -25,6 +26,11 @@ type NoticeProps = {
 export function Notice({ message, tone = "info", icon, action }: NoticeProps) {
   const colors = useColors();
   const { color, background } = TONES[tone];
+  const textProps = {
+    variant: "subhead",
+    color,
+    maxFontSizeMultiplier: LARGE_TEXT_FONT_SCALE,
+  } as const;
 
   useEffect(() => {
     if (tone !== "info") {
@@ -36,12 +42,10 @@ export function Notice({ message, tone = "info", icon, action }: NoticeProps) {
     <View style={[styles.notice, { backgroundColor: colors[background] }]}>
       <Icon name={icon ?? TONES[tone].icon} color={color} size={20} />
       <View style={styles.body}>
-        <AppText variant="subhead" color={color}>
-          {message}
-        </AppText>
+        <AppText {...textProps}>{message}</AppText>
         {action && (
           <Touchable label={action.label} onPress={action.onPress} style={styles.action}>
-            <AppText variant="subhead" font="semibold" color={color} style={styles.actionText}>
+            <AppText {...textProps} font="semibold" style={styles.actionText}>
               {action.label}
             </AppText>
           </Touchable>

@@ -5,6 +5,10 @@ import { AppText } from "@/components/app-text/AppText";
 import { IconButton } from "@/components/icon-button/IconButton";
 import { PILL_RADIUS } from "@/constants/spacing";
 import { useColors } from "@/hooks/useColors";
+import { useLayout } from "@/hooks/useLayout";
+
+/** With less room than this at font scale 1, the stepper moves below its title. */
+const MIN_TITLE_WIDTH = 96;
 
 type StepperRowProps = {
   title: string;
@@ -28,6 +32,7 @@ export function StepperRow({
 }: StepperRowProps) {
   const { t } = useTranslation();
   const colors = useColors();
+  const { fontScale } = useLayout();
 
   function changeValue(delta: number) {
     // Rounding removes the floating-point error of a 0.1 step.
@@ -37,7 +42,7 @@ export function StepperRow({
 
   return (
     <View style={styles.row}>
-      <AppText style={styles.title}>{title}</AppText>
+      <AppText style={[styles.title, { minWidth: MIN_TITLE_WIDTH * fontScale }]}>{title}</AppText>
       <View style={[styles.stepper, { backgroundColor: colors.canvas }]}>
         <IconButton
           icon="remove"
@@ -71,7 +76,7 @@ const styles = StyleSheet.create({
     gap: 8,
     paddingVertical: 10,
   },
-  title: { flexGrow: 1, maxWidth: "100%" },
+  title: { flex: 1 },
   stepper: { flexDirection: "row", alignItems: "center", borderRadius: PILL_RADIUS },
   value: { minWidth: 36 },
 });

@@ -16,6 +16,7 @@ import {
   type Streak,
 } from "@/domain/streak";
 import { useDialogs } from "@/hooks/useDialogs";
+import { useLayout } from "@/hooks/useLayout";
 
 import { StreakDay } from "./StreakDay";
 
@@ -24,6 +25,8 @@ type StreakCardProps = { streak: Streak; week: DayActivity[]; today: LocalDate }
 export function StreakCard({ streak, week, today }: StreakCardProps) {
   const { t } = useTranslation();
   const { showAlert } = useDialogs();
+  const { isNarrow } = useLayout();
+  const freezesText = t("streak.freezes", { count: streak.freezes });
   const status = getStreakStatus(streak, today);
   const length = getStreakLength(streak, today);
 
@@ -46,7 +49,8 @@ export function StreakCard({ streak, week, today }: StreakCardProps) {
         <Chip
           icon="freeze"
           color={streak.freezes > 0 ? "freeze" : "textMuted"}
-          text={t("streak.freezes", { count: streak.freezes })}
+          text={isNarrow ? String(streak.freezes) : freezesText}
+          label={freezesText}
           onPress={explainFreezes}
         />
       </View>

@@ -80,7 +80,7 @@ const styles = StyleSheet.create({
     position: "absolute",
     left: 0,
     right: 0,
-    height: 80,
+    top: 40,
     borderRadius: CARD_FACE_RADIUS,
   },
 });

@@ -12,6 +12,9 @@ import { useLayout } from "@/hooks/useLayout";
 
 export const TAB_NAMES = ["index", "words", "chat", "stats"] as const;
 
+/** A tab's share of the width is the length of its label plus this. */
+const TAB_PADDING_LETTER_COUNT = 5;
+
 type TabBarProps = { selectedIndex: number; onSelect: (name: string) => void };
 
 export function TabBar({ selectedIndex, onSelect }: TabBarProps) {
@@ -48,7 +51,7 @@ export function TabBar({ selectedIndex, onSelect }: TabBarProps) {
                 Keyboard.dismiss();
                 onSelect(name);
               }}
-              style={styles.tab}
+              style={[styles.tab, { flex: t(`tabs.${name}`).length + TAB_PADDING_LETTER_COUNT }]}
             >
               <View style={[styles.pill, isSelected && { backgroundColor: colors.surface }]}>
                 <AppText
@@ -75,6 +78,6 @@ const styles = StyleSheet.create({
   titleRow: { flexDirection: "row", alignItems: "center", marginRight: -10 },
   title: { flex: 1 },
   tabs: { flexDirection: "row", borderRadius: PILL_RADIUS, paddingHorizontal: 4 },
-  tab: { flex: 1, paddingVertical: 4 },
+  tab: { paddingVertical: 4 },
   pill: { minHeight: 38, justifyContent: "center", borderRadius: PILL_RADIUS },
 });

@@ -19,7 +19,7 @@ export function TextField({ error, onBlur, header, trailing, ...inputProps }: Te
   const colors = useColors();
   const [isFocused, setIsFocused] = useState(false);
   const { label } = inputProps;
-  const focusColor = isFocused ? colors.accent : colors.border;
+  const focusColor = isFocused ? colors.accent : colors.setAside;
 
   useEffect(() => {
     if (error) {
@@ -57,6 +57,6 @@ export function TextField({ error, onBlur, header, trailing, ...inputProps }: Te
 
 const styles = StyleSheet.create({
   field: { gap: 4 },
-  frame: { borderWidth: 1.5, borderRadius: FIELD_RADIUS, paddingHorizontal: 12 },
+  frame: { borderWidth: 1, borderRadius: FIELD_RADIUS, paddingHorizontal: 12 },
   row: { flexDirection: "row", alignItems: "center" },
 });

@@ -19,6 +19,7 @@ export function TodayCard({ overview }: { overview: HomeOverview }) {
   const { formatDate, formatNumber, toCapitals } = useFormat();
   const { today, dueCount, newCount, nextDue, hasWordSource, hasNewWords } = overview;
   const hasCards = dueCount + newCount > 0;
+  const isEmpty = !hasCards && !nextDue;
   const valueVariant = dueCount < 1000 ? "display" : "largeTitle";
   return (
     <Surface>
@@ -51,26 +52,31 @@ export function TodayCard({ overview }: { overview: HomeOverview }) {
           onPress={() => router.navigate("/study?mode=soonestDue")}
         />
       )}
-      {!hasCards && !nextDue && hasNewWords && (
+      {isEmpty && hasNewWords && (
         <Button label={t("home.changeLimit")} onPress={() => router.navigate("/settings")} />
       )}
 
       {!hasNewWords && (
         <View style={styles.sources}>
-          <AppText color={hasWordSource ? "textMuted" : "text"} isCentered>
+          <AppText
+            variant={isEmpty ? "body" : "subhead"}
+            color={hasWordSource ? "textMuted" : "text"}
+            isCentered
+          >
             {hasWordSource ? t("home.allStarted") : t("home.empty")}
           </AppText>
-          <Button
-            variant={hasCards || nextDue ? "text" : "primary"}
-            label={t("common.choosePack")}
-            onPress={() => router.navigate("/packs")}
-            style={styles.packButton}
-          />
-          <Button
-            variant="text"
-            label={t("common.addWord")}
-            onPress={() => router.navigate("/word/new")}
-          />
+          <View style={isEmpty ? styles.stackedActions : styles.inlineActions}>
+            <Button
+              variant={isEmpty ? "primary" : "text"}
+              label={t("common.choosePack")}
+              onPress={() => router.navigate("/packs")}
+            />
+            <Button
+              variant="text"
+              label={t("common.addWord")}
+              onPress={() => router.navigate("/word/new")}
+            />
+          </View>
         </View>
       )}
     </Surface>
@@ -78,8 +84,9 @@ export function TodayCard({ overview }: { overview: HomeOverview }) {
 }
 
 const styles = StyleSheet.create({
-  figures: { flexDirection: "row", gap: 18, marginTop: -6 },
+  figures: { flexDirection: "row", gap: 14, marginTop: -6 },
   separator: { width: 1, marginTop: 6, marginBottom: 2 },
   sources: { marginBottom: -10 },
-  packButton: { marginTop: 10 },
+  stackedActions: { marginTop: 12 },
+  inlineActions: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-evenly" },
 });

@@ -11,6 +11,7 @@ export const statsText = {
       title: "Words per box",
       notStarted: "{{count, number}} not started",
       allLevels: "All",
+      setAside: "Set\naside",
     },
     week: {
       title: "Last 7 days",

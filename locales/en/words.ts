@@ -63,7 +63,7 @@ export const wordsText = {
     openHomonym: "See that word",
     fill: "AI fill",
     fillFailed: "Couldn't fill, please try again",
-    fillDisclosure: "Sends the English word to our server and its AI provider.",
+    fillDisclosure: "Sends the word to our server and its AI provider.",
     errors: {
       required: "This field is required",
       tooLong: "Use at most {{maxLength}} characters",

@@ -32,7 +32,7 @@ export const aboutText: TurkishTranslation<typeof english> = {
           body: "Kelimelerin, ilerlemen, istatistiklerin ve ayarların bu telefonda kalır. Hesap, reklam ya da kullanım takibi yoktur.",
         },
         {
-          heading: "Yapay zekâ ile doldurma, cümle kontrolü ve sohbet",
+          heading: "Otomatik doldurma, cümle kontrolü ve sohbet",
           body: "Kelime, cümle ya da mesaj sunucumuza gönderilir, oradan bir yapay zekâ sağlayıcısına iletilir. Sohbette son 10 mesaj, seviyen ve öğrendiğin en fazla 50 kelime de gönderilir. Sunucumuz bu metinlerin hiçbirini saklamaz.",
         },
         {

@@ -4,16 +4,17 @@ import type { TurkishTranslation } from "@/locales/turkishTranslation";
 export const statsText: TurkishTranslation<typeof english> = {
   stats: {
     learned: "öğrenilen",
-    recall: "hatırlama, 7 gün",
+    recall: "hatırlama, 7\u00A0gün",
     longestStreak: "en uzun seri",
     frozenDay: "Koruma",
     emptyTitle: "Henüz istatistik yok",
     emptyMessage: "İlk cevabından sonra kutularını ve haftanı burada göreceksin.",
     emptyAction: "Çalışmaya başla",
     distribution: {
-      title: "Kutulardaki kelimeler",
-      notStarted: "{{count, number}} başlanmadı",
+      title: "Kutu dağılımı",
+      notStarted: "Başlanmayan: {{count, number}}",
       allLevels: "Tümü",
+      setAside: "Kenarda",
     },
     week: {
       title: "Son 7 gün",
@@ -27,12 +28,12 @@ export const statsText: TurkishTranslation<typeof english> = {
       recall: "hatırlama",
     },
     forgotten: {
-      title: "En çok unuttukların",
+      title: "En çok unutulan",
       practice: "Çalış",
       empty: "Şimdilik unuttuğun kelime yok. Aklında kalmayanlar burada sıralanacak.",
     },
     forecast: {
-      title: "Yaklaşan tekrarlar",
+      title: "Yaklaşanlar",
       due: "{{count, number}} tekrar",
       summary: "Önümüzdeki 7 gün: {{note}}",
     },

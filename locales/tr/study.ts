@@ -11,7 +11,7 @@ export const studyText: TurkishTranslation<typeof english> = {
     reveal: "Anlamını göster",
     alreadyKnow: "Zaten biliyorum",
     againToday: "bugün yine",
-    emptyTitle: "Şu an çalışacak kelime yok",
+    emptyTitle: "Çalışacak kelime yok",
     emptyMessage: "Sıradakileri ana ekranda görebilirsin.",
     saveError: {
       diskFull: "Kaydedilemedi: telefonunda yer kalmadı. Biraz yer açıp tekrar dene.",

@@ -22,7 +22,7 @@ export const wordsText: TurkishTranslation<typeof english> = {
     example: "ÖRNEK",
     synonyms: "EŞ ANLAMLILAR",
     antonyms: "ZIT ANLAMLILAR",
-    own: "Benim kelimem",
+    own: "Benim",
     record: "Telaffuzunu kaydet",
     writeSentence: "Cümle yaz",
     edit: "Düzenle",
@@ -62,7 +62,7 @@ export const wordsText: TurkishTranslation<typeof english> = {
     removeChip: "Kaldır: {{item}}",
     homonym: "Listende şu da var: {{english}}: {{turkish}}",
     openHomonym: "O kelimeye bak",
-    fill: "Yapay zekâ ile doldur",
+    fill: "Otomatik doldur",
     fillFailed: "Doldurulamadı, lütfen tekrar dene",
     fillDisclosure: "İngilizce kelime sunucumuza ve yapay zekâ sağlayıcısına gönderilir.",
     errors: {

@@ -1,6 +1,7 @@
 import type { Page } from "@playwright/test";
 
 type Fiber = {
+  type: unknown;
   return: Fiber | null;
   memoizedProps: { maxFontSizeMultiplier?: number; allowFontScaling?: boolean } | null;
 };
@@ -18,10 +19,15 @@ export function applyFontScale(page: Page, fontScale: number): Promise<void> {
         continue;
       }
       let limit = scale;
-      let fiber: Fiber | null = Object.entries(element).find(([key]) =>
+      const ownFiber: Fiber | undefined = Object.entries(element).find(([key]) =>
         key.startsWith("__reactFiber")
       )?.[1];
-      for (let depth = 0; fiber && depth < 4; depth += 1, fiber = fiber.return) {
+      // The walk ends at the next DOM element, whose fiber has a string type.
+      for (
+        let fiber = ownFiber?.return;
+        fiber && typeof fiber.type !== "string";
+        fiber = fiber.return
+      ) {
         const props = fiber.memoizedProps;
         limit = Math.min(
           limit,

@@ -163,7 +163,7 @@ const WORD_SHOTS: Shot[] = [
       await tap("abandon");
       await tap(t("word.history"));
     },
-    scrollTo: (t) => t("word.antonyms"),
+    scrollTo: (t) => t("word.synonyms"),
   },
   { name: "word-own", route: OWN_WORD_ROUTE, scrollTo: (t) => t("word.synonyms") },
   { name: "word-longest", route: OWN_WORD_ROUTE, options: LONGEST_CONTENT },
