@@ -45,6 +45,7 @@ export function summarizeBackup(backup: Backup) {
 
 export type BackupErrorReason =
   | "tooLarge"
+  | "unreadable"
   | "empty"
   | "notUtf8"
   | "notJson"

@@ -18,7 +18,8 @@ const MAX_BACKUP_BYTES = MAX_BACKUP_MEGABYTES * 1024 * 1024;
 // A UTF-8 decoder emits this for the bytes of another encoding. The export escapes a real one.
 const REPLACEMENT_CHARACTER = "\uFFFD";
 
-const headerSchema = z.object({ app: z.literal(BACKUP_APP_ID), formatVersion: z.unknown() });
+const ownFileSchema = z.object({ app: z.literal(BACKUP_APP_ID) });
+const newerFileSchema = z.object({ formatVersion: z.number().gt(BACKUP_FORMAT_VERSION) });
 
 export function serializeBackup(backup: Backup): string {
   return JSON.stringify(backup).replaceAll(REPLACEMENT_CHARACTER, "\\ufffd");
@@ -29,13 +30,19 @@ export async function readBackupFile(file: BackupFile): Promise<Backup> {
   if (file.size > MAX_BACKUP_BYTES) {
     throw new BackupError("tooLarge");
   }
-  const json = parseJson(await file.readText());
-
-  const header = headerSchema.safeParse(json);
-  if (!header.success) {
+  // iOS also rejects for bytes that it cannot decode.
+  const text = await file.readText().catch(() => {
+    throw new BackupError("unreadable");
+  });
+  const json = parseJson(text);
+  // Checked after the syntax, because a cut inside a letter also leaves this character.
+  if (text.includes(REPLACEMENT_CHARACTER)) {
+    throw new BackupError("notUtf8");
+  }
+  if (!ownFileSchema.safeParse(json).success) {
     throw new BackupError("otherApp");
   }
-  if (Number(header.data.formatVersion) > BACKUP_FORMAT_VERSION) {
+  if (newerFileSchema.safeParse(json).success) {
     throw new BackupError("newerVersion");
   }
 
@@ -53,13 +60,12 @@ function parseJson(fileText: string): unknown {
   if (text === "") {
     throw new BackupError("empty");
   }
-  const isObjectLike = text.startsWith("{");
-  if (text.includes(REPLACEMENT_CHARACTER) || text.includes("\0")) {
+  if (text.includes("\0")) {
     throw new BackupError("notUtf8");
   }
   try {
     return JSON.parse(text);
   } catch {
-    throw new BackupError(isObjectLike ? "truncated" : "notJson");
+    throw new BackupError(text.startsWith("{") ? "truncated" : "notJson");
   }
 }

@@ -16,3 +16,7 @@ export function toTimeOfDay(instant: Date): TimeOfDay {
 export function toInstant(date: LocalDate, time: TimeOfDay): Date {
   return parseISO(`${date}T${time}`);
 }
+
+export function parseTimeOfDay(time: TimeOfDay): { hour: number; minute: number } {
+  return { hour: Number(time.slice(0, 2)), minute: Number(time.slice(3)) };
+}

@@ -16,8 +16,8 @@ import { useFormat } from "./useFormat";
 export type BackupTask = { step: "exporting" | "checking" } | { step: "restoring"; ratio: number };
 
 export function useBackup() {
-  const { t } = useTranslation();
-  const { backupFiles, clock } = useServices();
+  const { t, i18n } = useTranslation();
+  const { backupFiles, clock, dialogs, reminder } = useServices();
   const { database, settingsStore } = useRuntime();
   const { showAlert, requestConfirmation } = useDialogs();
   const { formatDate } = useFormat();
@@ -66,6 +66,11 @@ export function useBackup() {
       return;
     }
 
+    if (backup.preferences.reminderOn) {
+      // A new phone has not been asked yet. After a denial, the next sync turns the reminder off.
+      await reminder.requestPermission().catch(() => false);
+    }
+
     const onProgress = (ratio: number) => setTask({ step: "restoring", ratio });
     onProgress(0);
     const options = { packContent: BUNDLED_PACK_CONTENT, now: clock.getNow(), onProgress };
@@ -77,7 +82,12 @@ export function useBackup() {
       () => "backup.importedMessage" as const,
       () => "backup.preferencesPending" as const
     );
-    showAlert(t("backup.importedTitle"), t(messageKey));
+    // `t` keeps the language of its render, and the imported preferences can change the language.
+    dialogs.showAlert({
+      title: i18n.t("backup.importedTitle"),
+      message: i18n.t(messageKey),
+      dismissLabel: i18n.t("common.ok"),
+    });
   }
 
   function confirmReplacement(backup: Backup) {

@@ -4,11 +4,11 @@ export interface KeyValueStorage {
   setItem(key: string, value: string): Promise<void>;
 }
 
-/** Returns null when the item is missing, unreadable or not JSON. */
+/** Returns null when the item is missing or not JSON, and undefined when the read fails. */
 export async function readJsonItem(storage: KeyValueStorage, key: string): Promise<unknown> {
   try {
     return JSON.parse((await storage.getItem(key)) ?? "null");
-  } catch {
-    return null;
+  } catch (error) {
+    return error instanceof SyntaxError ? null : undefined;
   }
 }

@@ -1,14 +1,15 @@
 import * as Notifications from "expo-notifications";
 import pLimit from "p-limit";
 
-import { type LocalDate, toLocalDate } from "@/domain/localDate";
+import type { LocalDate } from "@/domain/localDate";
 import {
   EMPTY_REMINDER_RECORD,
   planReminders,
+  type ReminderRecord,
   reminderRecordSchema,
   type ReminderRequest,
 } from "@/domain/reminderPlan";
-import { type TimeOfDay, toInstant } from "@/domain/timeOfDay";
+import { parseTimeOfDay, type TimeOfDay, toInstant } from "@/domain/timeOfDay";
 
 import type { Clock } from "./clock";
 import { type KeyValueStorage, readJsonItem } from "./keyValueStorage";
@@ -35,6 +36,7 @@ const STORAGE_KEY = "reminder";
 export function createPhoneReminder(storage: KeyValueStorage, clock: Clock): Reminder {
   const enqueue = pLimit(1);
   let text: ReminderText = { title: "", body: "", channelName: CHANNEL_ID };
+  let lastRecord: ReminderRecord | undefined;
 
   Notifications.setNotificationHandler({
     handleNotification: async () => ({
@@ -46,21 +48,26 @@ export function createPhoneReminder(storage: KeyValueStorage, clock: Clock): Rem
   });
 
   async function readRecord() {
-    const json = await readJsonItem(storage, STORAGE_KEY);
+    const json = lastRecord ?? (await readJsonItem(storage, STORAGE_KEY));
     return reminderRecordSchema.catch(EMPTY_REMINDER_RECORD).parse(json);
   }
 
+  async function saveRecord(record: ReminderRecord) {
+    lastRecord = record;
+    // A full disk must not fail `schedule`, because the `cancelToday` after it would be skipped.
+    await storage.setItem(STORAGE_KEY, JSON.stringify(record)).catch(() => {});
+  }
+
   async function applyRequest(request: ReminderRequest) {
-    const now = clock.getNow();
-    const { record, dates } = planReminders(await readRecord(), request, now);
+    const { record, dates } = planReminders(await readRecord(), request, clock.getNow());
     await Notifications.cancelAllScheduledNotificationsAsync();
     if (request.time !== null) {
       await createChannel(text);
       await (dates
         ? scheduleDatedNotifications(text, dates, request.time)
-        : scheduleDailyNotification(text, toInstant(toLocalDate(now), request.time)));
+        : scheduleDailyNotification(text, request.time));
     }
-    await storage.setItem(STORAGE_KEY, JSON.stringify(record));
+    await saveRecord(record);
   }
 
   return {
@@ -99,15 +106,14 @@ function createChannel({ channelName }: ReminderText) {
   });
 }
 
-async function scheduleDailyNotification({ title, body }: ReminderText, instant: Date) {
+async function scheduleDailyNotification({ title, body }: ReminderText, time: TimeOfDay) {
   await Notifications.scheduleNotificationAsync({
     identifier: "reminder-daily",
     content: { title, body, sound: true },
     trigger: {
       type: Notifications.SchedulableTriggerInputTypes.DAILY,
       channelId: CHANNEL_ID,
-      hour: instant.getHours(),
-      minute: instant.getMinutes(),
+      ...parseTimeOfDay(time),
     },
   });
 }

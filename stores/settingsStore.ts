@@ -25,28 +25,35 @@ export async function loadSettingsStore(
     chatDay: null,
     isReminderDenied: false,
   };
-  const storedFields = parseValidFields(await readJsonItem(storage, SETTINGS_STORAGE_KEY));
+  const storedJson = await readJsonItem(storage, SETTINGS_STORAGE_KEY);
+  const storedFields = parseValidFields(storedJson);
   let savedSettings: Settings = { ...defaults, ...storedFields };
 
   const enqueue = pLimit(1);
+  const pendingChanges: Partial<Settings>[] = [];
   const store = createStore<SettingsState>((set, get) => ({
     settings: savedSettings,
-    async updateSettings(changes) {
+    updateSettings(changes) {
+      pendingChanges.push(changes);
       set({ settings: { ...get().settings, ...changes } });
-      try {
-        await enqueue(async () => {
+      return enqueue(async () => {
+        try {
           const nextSettings = { ...savedSettings, ...changes };
           await storage.setItem(SETTINGS_STORAGE_KEY, JSON.stringify(nextSettings));
           savedSettings = nextSettings;
-        });
-      } catch (error) {
-        set({ settings: savedSettings });
-        throw error;
-      }
+        } catch (error) {
+          // The updates that are queued behind this one stay applied.
+          set({ settings: Object.assign({}, savedSettings, ...pendingChanges.slice(1)) });
+          throw error;
+        } finally {
+          pendingChanges.shift();
+        }
+      });
     },
   }));
 
-  if (!storedFields.installId) {
+  // After a failed read, storing the defaults would overwrite settings that may be intact.
+  if (storedJson !== undefined && !storedFields.installId) {
     // A full disk must not prevent the start. The next successful update stores the id.
     await store
       .getState()

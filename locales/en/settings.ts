@@ -58,6 +58,8 @@ export const settingsText = {
       "Your words and progress are in place. The settings follow when you next open Beşkutu.",
     errors: {
       tooLarge: "The file is larger than {{megabytes}} MB.",
+      unreadable:
+        "The file couldn't be read. Copy it to this phone again. If you edited it, save it as UTF-8.",
       empty: "The file is empty.",
       notUtf8:
         "The file is not UTF-8 text. Choose the file that Beşkutu exported, or save it again as UTF-8.",

@@ -61,6 +61,8 @@ export const settingsText: TurkishTranslation<typeof english> = {
       "Kelimelerin ve ilerlemen yerinde. Ayarların, Beşkutu'yu bir sonraki açışında uygulanacak.",
     errors: {
       tooLarge: "Dosya {{megabytes}} MB sınırını aşıyor.",
+      unreadable:
+        "Dosya okunamadı. Bu telefona yeniden kopyala. Düzenlediysen UTF-8 olarak kaydet.",
       empty: "Dosya boş.",
       notUtf8:
         "Dosya UTF-8 metni değil. Beşkutu'nun oluşturduğu dosyayı seç ya da dosyayı UTF-8 olarak yeniden kaydet.",
