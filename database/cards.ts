@@ -12,15 +12,17 @@ const PROGRESS_JSON = `json_object(${Object.keys(progressSchema.shape)
 // Own words have a null packId, which sorts before "A1".
 const TEACHING_ORDER = "words.packId, words.sortIndex";
 
-const IS_OFFERED_AS_NEW = `progress.state = 'new' AND (
-  words.packId IS NULL
-  OR words.packId IN (SELECT id FROM packs WHERE active) AND NOT EXISTS (
-    SELECT 1 FROM words AS own INDEXED BY wordsByEnglishKey
+// A pack word that duplicates an own word is not offered. CASE runs that lookup last.
+const IS_OFFERED_AS_NEW = `CASE
+  WHEN progress.state <> 'new' THEN false
+  WHEN words.source = 'own' THEN true
+  ELSE words.packId IN (SELECT id FROM packs WHERE active) AND NOT EXISTS (
+    SELECT 1 FROM words AS own
     WHERE own.englishKey = words.englishKey
       AND own.partOfSpeech IS words.partOfSpeech
       AND own.source = 'own'
   )
-)`;
+END`;
 
 export async function getCard(connection: SqlConnection, wordId: string): Promise<Card | null> {
   const [card] = await selectCards(connection, "WHERE words.id = ?", [wordId]);

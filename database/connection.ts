@@ -18,12 +18,14 @@ export interface Database {
   write<Result>(task: DatabaseTask<Result>): Promise<Result>;
 }
 
-// `synchronous = FULL` makes a committed answer survive a power loss.
+// `synchronous = FULL` makes a committed answer survive a power loss. The cache may grow to 32 MB,
+// which holds the review log's indexes during a large import.
 export const CONNECTION_PRAGMAS = `
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;
   PRAGMA foreign_keys = ON;
   PRAGMA busy_timeout = 5000;
+  PRAGMA cache_size = -32000;
 `;
 
 /**

@@ -34,8 +34,9 @@ export type WordSearchResult = {
   filteredOutCount: number;
 };
 
-// Separates the meanings of "ince, zayıf (kişi)" and their glosses.
-const MEANING_SEPARATOR_PATTERN = / ?[,;/(] ?/;
+// The edges of one meaning in a text such as "ince, zayif (kisi)". A gloss is not a meaning.
+const MEANING_START = "(?:^|[,;/] ?)";
+const MEANING_END = "(?:$| ?[,;/(])";
 
 export function searchWords(items: WordListItem[], filter: WordFilter): WordSearchResult {
   const matches = rankMatches(items, normalizeSearchText(filter.query));
@@ -52,17 +53,20 @@ function rankMatches(items: WordListItem[], query: string): WordListItem[] {
   if (query === "") {
     return items;
   }
+  const literalQuery = query.replace(/[\\^$.*+?()[\]{}|]/g, "\\$&");
+  const prefixPattern = new RegExp(MEANING_START + literalQuery);
+  const exactPattern = new RegExp(MEANING_START + literalQuery + MEANING_END);
   const exactMatches: WordListItem[] = [];
   const prefixMatches: WordListItem[] = [];
   const otherMatches: WordListItem[] = [];
   for (const item of items) {
-    if (!item.searchEnglish.includes(query) && !item.searchTurkish.includes(query)) {
+    const { searchEnglish, searchTurkish } = item;
+    if (!searchEnglish.includes(query) && !searchTurkish.includes(query)) {
       continue;
     }
-    const terms = [item.searchEnglish, ...item.searchTurkish.split(MEANING_SEPARATOR_PATTERN)];
-    if (terms.includes(query)) {
+    if (searchEnglish === query || exactPattern.test(searchTurkish)) {
       exactMatches.push(item);
-    } else if (terms.some((term) => term.startsWith(query))) {
+    } else if (searchEnglish.startsWith(query) || prefixPattern.test(searchTurkish)) {
       prefixMatches.push(item);
     } else {
       otherMatches.push(item);
