@@ -45,6 +45,10 @@ export function createDevServices(): Services {
       isOnline: () => !devStore.getState().isOffline && services.network.isOnline(),
       subscribe: includeDevChanges(services.network),
     },
+    recorder: {
+      ...services.recorder,
+      requestPermission: async () => isPermitted() && services.recorder.requestPermission(),
+    },
     reminder: {
       ...services.reminder,
       hasPermission: async () => isPermitted() && services.reminder.hasPermission(),

@@ -1,5 +1,7 @@
 import { z } from "zod";
 
+/** Android cannot finalize a recording that is stopped right after its start. */
+export const MIN_RECORDING_DURATION_MS = 500;
 export const MAX_RECORDING_DURATION_MS = 10_000;
 
 /** The learner's saved pronunciation of a word. A word has at most one. */
@@ -9,3 +11,8 @@ export const recordingSchema = z.object({
   createdAt: z.iso.datetime(),
 });
 export type Recording = z.infer<typeof recordingSchema>;
+
+/** The name of the local copy. It omits `url`, which an imported backup can set to anything. */
+export function getRecordingFileName({ wordId, createdAt }: Recording): string {
+  return `${wordId}-${Date.parse(createdAt)}.m4a`;
+}

@@ -4,7 +4,7 @@ import { useServices } from "@/contexts/ServicesContext";
 import { toEnglishKey } from "@/domain/word";
 import { fillEmptyFields } from "@/domain/wordForm";
 import { normalizeInput } from "@/domain/wordInput";
-import { ApiError } from "@/services/apiClient";
+import { requireApi } from "@/services/apiErrors";
 
 import { useSetting } from "./useSettings";
 import type { WordFormApi } from "./useWordForm";
@@ -24,9 +24,9 @@ export function useAiFill(form: WordFormApi) {
   const getEnglish = () => normalizeInput(form.getValues("english"));
 
   const { mutate, isPending, error } = useMutation({
-    mutationFn: async (word: string) => api?.fillWord({ installId, word }),
+    mutationFn: (word: string) => requireApi(api).fillWord({ installId, word }),
     onSuccess(suggestion, word) {
-      if (suggestion && toEnglishKey(word) === toEnglishKey(getEnglish())) {
+      if (toEnglishKey(word) === toEnglishKey(getEnglish())) {
         const values = fillEmptyFields(form.getValues(), suggestion);
         for (const field of FILLED_FIELDS) {
           form.setValue(field, values[field], { shouldDirty: true, shouldValidate: true });
@@ -41,10 +41,5 @@ export function useAiFill(form: WordFormApi) {
     }
   }
 
-  return {
-    fillForm,
-    isFilling: isPending,
-    hasFailed: error !== null,
-    isRateLimited: error instanceof ApiError && error.reason === "rateLimited",
-  };
+  return { fillForm, isFilling: isPending, error };
 }

@@ -10,6 +10,8 @@ import { systemClock } from "./clock";
 import { phoneDialogs } from "./dialogs";
 import { phoneHaptics } from "./haptics";
 import { createPhoneNetwork } from "./network";
+import { phoneRecorder } from "./recorder";
+import { phoneRecordingFiles } from "./recordingFiles";
 import { createPhoneReminder } from "./reminder";
 import type { Services } from "./services";
 import { createPhoneSpeech } from "./speech";
@@ -27,6 +29,8 @@ export function createPhoneServices(apiUrl: string | undefined): Services {
     dialogs: phoneDialogs,
     haptics: phoneHaptics,
     network: createPhoneNetwork(),
+    recorder: phoneRecorder,
+    recordingFiles: phoneRecordingFiles,
     reminder: createPhoneReminder(AsyncStorage, systemClock),
     speech: createPhoneSpeech(),
     storage: AsyncStorage,

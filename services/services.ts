@@ -7,6 +7,8 @@ import type { Dialogs } from "./dialogs";
 import type { Haptics } from "./haptics";
 import type { KeyValueStorage } from "./keyValueStorage";
 import type { Network } from "./network";
+import type { Recorder } from "./recorder";
+import type { RecordingFiles } from "./recordingFiles";
 import type { Reminder } from "./reminder";
 import type { Speech } from "./speech";
 import type { TimePickerComponent } from "./TimePicker";
@@ -25,6 +27,8 @@ export interface Services {
   dialogs: Dialogs;
   haptics: Haptics;
   network: Network;
+  recorder: Recorder;
+  recordingFiles: RecordingFiles;
   reminder: Reminder;
   speech: Speech;
   storage: KeyValueStorage;

@@ -8,6 +8,8 @@ import type { TimePickerProps } from "@/services/TimePicker";
 
 import { createFakeClock } from "./fakes/fakeClock";
 import { createFakeNetwork } from "./fakes/fakeNetwork";
+import { createFakeRecorder } from "./fakes/fakeRecorder";
+import { createFakeRecordingFiles } from "./fakes/fakeRecordingFiles";
 import { createFakeReminder } from "./fakes/fakeReminder";
 import { createFakeStorage } from "./fakes/fakeStorage";
 import { openNodeConnection } from "./nodeConnection";
@@ -31,6 +33,8 @@ export function createTestServices() {
     dialogs: { showAlert: jest.fn(), requestConfirmation: jest.fn(async () => true) },
     haptics: { playAnswerFeedback: jest.fn() },
     network: createFakeNetwork(),
+    recorder: createFakeRecorder(),
+    recordingFiles: createFakeRecordingFiles(),
     reminder: createFakeReminder(),
     speech: { speakText: jest.fn(async () => "spoken") },
     storage: createFakeStorage(),

@@ -15,6 +15,7 @@ const SYMBOLS = {
   chevronUp: ["chevron.up", "keyboard_arrow_up"],
   clock: ["clock", "schedule"],
   close: ["xmark", "close"],
+  compare: ["arrow.left.arrow.right", "compare_arrows"],
   delete: ["trash", "delete"],
   edit: ["square.and.pencil", "edit_square"],
   error: ["exclamationmark.circle", "error"],

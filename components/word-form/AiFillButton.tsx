@@ -1,10 +1,9 @@
 import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
-import { AiNotice } from "@/components/ai-notice/AiNotice";
-import { AppText } from "@/components/app-text/AppText";
 import { Button } from "@/components/button/Button";
-import { Notice } from "@/components/notice/Notice";
+import { Disclosure } from "@/components/disclosure/Disclosure";
+import { RequestNotice } from "@/components/request-notice/RequestNotice";
 import { MIN_TOUCH_SIZE } from "@/constants/spacing";
 import { useAiAvailability } from "@/hooks/useAiAvailability";
 import { useAiFill } from "@/hooks/useAiFill";
@@ -13,7 +12,7 @@ import type { WordFormApi } from "@/hooks/useWordForm";
 export function AiFillButton({ form }: { form: WordFormApi }) {
   const { t } = useTranslation();
   const isAvailable = useAiAvailability() === "available";
-  const { fillForm, isFilling, hasFailed, isRateLimited } = useAiFill(form);
+  const { fillForm, isFilling, error } = useAiFill(form);
   return (
     <View style={styles.group}>
       <Button
@@ -25,16 +24,8 @@ export function AiFillButton({ form }: { form: WordFormApi }) {
         onPress={() => void fillForm()}
         style={styles.button}
       />
-      <AiNotice />
-      {isAvailable && isRateLimited && <Notice icon="clock" message={t("ai.rateLimited")} />}
-      {isAvailable && hasFailed && !isRateLimited && (
-        <Notice tone="danger" message={t("form.fillFailed")} />
-      )}
-      {isAvailable && (
-        <AppText variant="caption" color="textMuted" isCentered>
-          {t("form.fillDisclosure")}
-        </AppText>
-      )}
+      <RequestNotice error={error} failureMessage={t("form.fillFailed")} />
+      {isAvailable && <Disclosure text={t("form.fillDisclosure")} />}
     </View>
   );
 }

@@ -6,15 +6,20 @@ import { systemClock } from "@/services/clock";
 import type { Services } from "@/services/services";
 
 import { browserBackupFiles } from "./browserBackupFiles";
+import { browserRecorder } from "./browserRecorder";
+import { browserRecordingFiles } from "./browserRecordingFiles";
 import { createBrowserReminder } from "./browserReminder";
 import { browserSpeech } from "./browserSpeech";
 import { BrowserTimePicker } from "./BrowserTimePicker";
 
 /** Working stand-ins for the native modules that a browser lacks. */
 export function createBrowserServices(): Services {
-  // react-native-web ignores `thumbColor` on a switch that is on.
+  // react-native-web ignores `thumbColor` on a switch that is on, and does not grow a multiline
+  // input with its text.
   const style = document.createElement("style");
-  style.textContent = "div:has(+ input[role=switch]) { background-color: white !important; }";
+  style.textContent = `
+    div:has(+ input[role=switch]) { background-color: white !important; }
+    textarea { field-sizing: content; }`;
   document.head.append(style);
 
   return {
@@ -39,6 +44,8 @@ export function createBrowserServices(): Services {
         return () => controller.abort();
       },
     },
+    recorder: browserRecorder,
+    recordingFiles: browserRecordingFiles,
     reminder: createBrowserReminder(),
     speech: browserSpeech,
     storage: AsyncStorage,

@@ -1,6 +1,9 @@
 import { aboutText } from "./about";
+import { chatText } from "./chat";
 import { commonText } from "./common";
 import { homeText } from "./home";
+import { recordingText } from "./recording";
+import { sentenceCheckText } from "./sentenceCheck";
 import { settingsText } from "./settings";
 import { statsText } from "./stats";
 import { studyText } from "./study";
@@ -8,8 +11,11 @@ import { wordsText } from "./words";
 
 export const tr = {
   ...aboutText,
+  ...chatText,
   ...commonText,
   ...homeText,
+  ...recordingText,
+  ...sentenceCheckText,
   ...settingsText,
   ...statsText,
   ...studyText,

@@ -1,0 +1,38 @@
+import { useTranslation } from "react-i18next";
+
+import { Header } from "@/components/header/Header";
+import { Pill } from "@/components/pill/Pill";
+import { QueryView } from "@/components/query-view/QueryView";
+import { Screen } from "@/components/screen/Screen";
+import { DAILY_CHAT_LIMIT, type Scene } from "@/domain/chat";
+import { useConversation } from "@/hooks/useConversation";
+import { useRemainingMessageCount } from "@/hooks/useRemainingMessageCount";
+
+import { Composer } from "./Composer";
+import { MessageList } from "./MessageList";
+
+export function ConversationView({ scene }: { scene: Scene }) {
+  const { t } = useTranslation();
+  const conversationQuery = useConversation(scene);
+  const remainingCount = useRemainingMessageCount();
+  const quota = t("chat.quotaLeft", { remainingCount, limit: DAILY_CHAT_LIMIT });
+  return (
+    <Screen
+      header={
+        <Header
+          title={t(`chat.scenes.${scene}.title`)}
+          trailing={<Pill text={quota} background="surface" />}
+        />
+      }
+      footer={
+        conversationQuery.isSuccess && (
+          <Composer scene={scene} conversation={conversationQuery.data} />
+        )
+      }
+    >
+      <QueryView query={conversationQuery}>
+        {(conversation) => <MessageList scene={scene} conversation={conversation} />}
+      </QueryView>
+    </Screen>
+  );
+}
