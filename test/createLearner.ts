@@ -1,10 +1,12 @@
+import { recordAnswer } from "@/database/answers";
 import { getCard } from "@/database/cards";
 import { setMetadata } from "@/database/metadata";
 import { openDatabase } from "@/database/openDatabase";
 import { saveOwnWord } from "@/database/ownWords";
-import { BUNDLED_PACK_CONTENT } from "@/database/packContent";
+import { BUNDLED_PACK_CONTENT, type PackContent } from "@/database/packContent";
 import { setPackActive } from "@/database/packs";
-import { updateProgress } from "@/database/progress";
+import { getProgress, updateProgress } from "@/database/progress";
+import type { AnswerResult } from "@/domain/answer";
 import { toLocalDate } from "@/domain/localDate";
 import type { Settings } from "@/domain/preferences";
 import type { Progress } from "@/domain/progress";
@@ -16,7 +18,7 @@ import { createTestServices } from "./createTestServices";
 
 export type Learner = Awaited<ReturnType<typeof createLearner>>;
 
-type LearnerOptions = { levels?: Level[]; settings?: Partial<Settings> };
+type LearnerOptions = { levels?: Level[]; settings?: Partial<Settings>; packContent?: PackContent };
 
 export function buildWordInput(fields: Partial<WordInput> = {}): WordInput {
   return {
@@ -33,14 +35,15 @@ export function buildWordInput(fields: Partial<WordInput> = {}): WordInput {
 }
 
 /** A learner who has finished onboarding, on Monday 2027-01-11 at 09:00, with the real packs. */
-export async function createLearner({ levels = [], settings = {} }: LearnerOptions = {}) {
+export async function createLearner({
+  levels = [],
+  settings = {},
+  packContent = BUNDLED_PACK_CONTENT,
+}: LearnerOptions = {}) {
   const services = createTestServices();
   const { connection, clock, storage } = services;
   await storage.setItem(SETTINGS_STORAGE_KEY, JSON.stringify(settings));
-  const database = await openDatabase(connection, {
-    packContent: BUNDLED_PACK_CONTENT,
-    now: clock.getNow(),
-  });
+  const database = await openDatabase(connection, { packContent, now: clock.getNow() });
   await setMetadata(connection, "onboardingCompleted", "true");
   for (const level of levels) {
     await setPackActive(connection, level, true);
@@ -59,6 +62,7 @@ export async function createLearner({ levels = [], settings = {} }: LearnerOptio
     database,
     getWordId,
     getCard: (english: string) => getCard(connection, getWordId(english)),
+    getProgress: (english: string) => getProgress(connection, getWordId(english)),
     /** Puts a word into a box. By default it is due today and was last reviewed a week ago. */
     async startWord(english: string, fields: Partial<Progress> = {}) {
       await updateProgress(connection, getWordId(english), (progress) => ({
@@ -70,6 +74,18 @@ export async function createLearner({ levels = [], settings = {} }: LearnerOptio
         lastReviewedAt: "2027-01-04T09:00:00.000Z",
         ...fields,
       }));
+    },
+    /** Records an answer at the clock's time, without a screen. */
+    answerWord(english: string, result: AnswerResult) {
+      const now = clock.getNow();
+      const answer = {
+        id: services.createId(),
+        wordId: getWordId(english),
+        at: now.toISOString(),
+        localDate: toLocalDate(now),
+        result,
+      };
+      return database.write((transaction) => recordAnswer(transaction, answer));
     },
     async addOwnWord(fields: Partial<WordInput> = {}) {
       const wordId = services.createId();

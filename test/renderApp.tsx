@@ -18,6 +18,12 @@ export async function renderApp(services: TestServices, initialUrl = "/") {
   return app;
 }
 
+/** Closes the app and starts it again on the same data. */
+export async function restartApp(services: TestServices) {
+  screen.unmount();
+  await renderApp(services);
+}
+
 /** Lets pending queries finish, and then those that the resulting renders start. */
 export async function flushUpdates() {
   for (let round = 0; round < FLUSH_ROUND_COUNT; round += 1) {
@@ -45,10 +51,20 @@ export async function enterText(label: string, text: string) {
   await flushUpdates();
 }
 
-/** Reveals the current card and answers it at a human pace. */
-export async function answerCard({ clock }: TestServices, answer: "Knew it" | "Didn't know") {
+export async function setSwitch(label: string, value: boolean) {
+  fireEvent(screen.getByLabelText(label), "valueChange", value);
+  await flushUpdates();
+}
+
+/** Reveals the current card and waits until it accepts an answer. */
+export async function revealCard({ clock }: TestServices) {
   await pressControl("Show meaning");
   clock.advanceMs(ANSWER_DELAY_MS);
+}
+
+/** Reveals the current card and answers it at a human pace. */
+export async function answerCard(services: TestServices, answer: "Knew it" | "Didn't know") {
+  await revealCard(services);
   await pressControl(new RegExp(`^${answer}`));
-  clock.advanceMs(ANSWER_DELAY_MS);
+  services.clock.advanceMs(ANSWER_DELAY_MS);
 }
