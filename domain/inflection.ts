@@ -48,11 +48,27 @@ function tokenize(text: string): Token[] {
 function listLemmas(token: string): Set<string> {
   const lemmatizer = loadLemmatizer();
   const base = token.replace(/'s$/, "");
-  return new Set([
-    token,
+  const lemmas = new Set([
     base,
     lemmatizer.verb(base),
     lemmatizer.noun(base),
     lemmatizer.adjective(base),
   ]);
+  const stem = base.replace(/(ed|ing)$/, "");
+  if (stem !== base && lemmatizer.verb(base) !== base) {
+    // The lemmatizer returns one candidate only: "hop" for "hoped", "fulfil" for "fulfilled".
+    lemmas.add(stem.endsWith("ll") ? stem : `${stem}e`);
+  } else if (lemmas.size === 1 && !isDictionaryNoun(base)) {
+    // WordNet lacks recent words, which inflect regularly: "selfies", "texted", "vaping".
+    lemmas
+      .add(base.replace(/s$/, ""))
+      .add(stem)
+      .add(base.replace(/(ed|ing)$/, "e"));
+  }
+  return lemmas.add(token);
+}
+
+/** The lemmatizer removes a plural "s" only from a noun that WordNet lists. */
+function isDictionaryNoun(word: string): boolean {
+  return loadLemmatizer().noun(`${word}s`) === word;
 }
