@@ -39,6 +39,7 @@ export function createSessionStore(
   { clock, createId, haptics }: Pick<Services, "clock" | "createId" | "haptics">
 ) {
   let isWriting = false;
+  let queueOptions: SessionOptions | null = null;
   let faceShownAtMs = Number.NEGATIVE_INFINITY;
 
   return createStore<SessionState>((set, get) => {
@@ -75,6 +76,7 @@ export function createSessionStore(
         try {
           const queue = await database.read((connection) => loadSessionQueue(connection, options));
           const { session } = get();
+          queueOptions = options;
           set({
             session: session ? replaceUpcomingCards(session, queue) : { queue, steps: [] },
             error: null,
@@ -122,11 +124,16 @@ export function createSessionStore(
 
       async undoLastAnswer() {
         const step = get().session?.steps.at(-1);
-        if (step) {
-          await writeExclusively(async () => {
-            await database.write((connection) => undoAnswer(connection, step.outcome));
-            return revertLastStep;
-          });
+        if (!step) {
+          return;
+        }
+        const isUndone = await writeExclusively(async () => {
+          await database.write((connection) => undoAnswer(connection, step.outcome));
+          return revertLastStep;
+        });
+        // A queue that was loaded after midnight has not counted the returning card in its quota.
+        if (isUndone && queueOptions && step.outcome.log.localDate < queueOptions.today) {
+          await get().loadQueue(queueOptions);
         }
       },
     };
