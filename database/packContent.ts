@@ -15,7 +15,7 @@ export type PackContent = {
 
 export const BUNDLED_PACK_CONTENT: PackContent = {
   // A hash of the six files. The pack test prints the new value when one of them changes.
-  version: "unset",
+  version: "13f87cb0b659",
   // `require` defers evaluation, so that a normal start does not parse the files.
   loadEntries: () => ({
     A1: require("@/assets/packs/a1.json"),
