@@ -1,28 +1,36 @@
-import { type Change, diffWordsWithSpace } from "diff";
+import { type ArrayChange, diffArrays } from "diff";
 
 import type { TextRange } from "./inflection";
 import type { SentenceCheck } from "./sentenceCheck";
 
+// A word or any single character. jsdiff's own word tokenizer would split "don't".
+const TOKEN_PATTERN = /[\p{L}\p{M}\d'’]+|\S|\s/gu;
+
 /** Returns the words removed from `sentence` and the words added to `corrected`. */
 export function findSentenceChanges(check: Pick<SentenceCheck, "sentence" | "corrected">) {
-  const changes = diffWordsWithSpace(check.sentence, check.corrected);
+  const changes = diffArrays(tokenize(check.sentence), tokenize(check.corrected));
   return {
     removedRanges: listChangedRanges(changes.filter((change) => !change.added)),
     addedRanges: listChangedRanges(changes.filter((change) => !change.removed)),
   };
 }
 
+function tokenize(text: string): string[] {
+  return text.match(TOKEN_PATTERN) ?? [];
+}
+
 /** `changes` must spell one of the two texts. A range excludes its surrounding spaces. */
-function listChangedRanges(changes: Change[]): TextRange[] {
+function listChangedRanges(changes: ArrayChange<string>[]): TextRange[] {
   const ranges: TextRange[] = [];
   let offset = 0;
   for (const { value, added, removed } of changes) {
-    const words = value.trim();
+    const text = value.join("");
+    const words = text.trim();
     if ((added || removed) && words !== "") {
-      const start = offset + value.indexOf(words);
+      const start = offset + text.indexOf(words);
       ranges.push({ start, end: start + words.length });
     }
-    offset += value.length;
+    offset += text.length;
   }
   return ranges;
 }

@@ -31,10 +31,10 @@ export function useAudioCapture(onCapture: (audio: Uint8Array) => void) {
     setStatus("idle");
   }
 
-  async function stopCapture() {
+  async function finishCapture(durationMs: number) {
     setStatus("stopping");
     const audio = await microphone.stopRecording().catch(() => null);
-    if (elapsedMs < MIN_RECORDING_DURATION_MS) {
+    if (durationMs < MIN_RECORDING_DURATION_MS) {
       setError("tooShort");
     } else if (audio) {
       onCapture(audio);
@@ -45,7 +45,7 @@ export function useAudioCapture(onCapture: (audio: Uint8Array) => void) {
     setStatus("idle");
   }
 
-  const stopAtLimit = useEffectEvent(stopCapture);
+  const stopAtLimit = useEffectEvent(() => finishCapture(MAX_RECORDING_DURATION_MS));
   useEffect(() => {
     if (status !== "recording") {
       return undefined;
@@ -58,5 +58,5 @@ export function useAudioCapture(onCapture: (audio: Uint8Array) => void) {
     };
   }, [status]);
 
-  return { status, elapsedMs, error, startCapture, stopCapture };
+  return { status, elapsedMs, error, startCapture, stopCapture: () => finishCapture(elapsedMs) };
 }

@@ -4,8 +4,10 @@ import { Header } from "@/components/header/Header";
 import { Pill } from "@/components/pill/Pill";
 import { QueryView } from "@/components/query-view/QueryView";
 import { Screen } from "@/components/screen/Screen";
+import { COMPACT_FONT_SCALE } from "@/constants/typography";
 import { DAILY_CHAT_LIMIT, type Scene } from "@/domain/chat";
 import { useConversation } from "@/hooks/useConversation";
+import { useLayout } from "@/hooks/useLayout";
 import { useRemainingMessageCount } from "@/hooks/useRemainingMessageCount";
 
 import { Composer } from "./Composer";
@@ -16,12 +18,15 @@ export function ConversationView({ scene }: { scene: Scene }) {
   const conversationQuery = useConversation(scene);
   const remainingCount = useRemainingMessageCount();
   const quota = t("chat.quotaLeft", { remainingCount, limit: DAILY_CHAT_LIMIT });
+  const { isNarrow, fontScale } = useLayout();
+  const hasRoomForPill = !isNarrow && fontScale <= COMPACT_FONT_SCALE;
   return (
     <Screen
       header={
         <Header
           title={t(`chat.scenes.${scene}.title`)}
-          trailing={<Pill text={quota} background="surface" />}
+          note={hasRoomForPill ? undefined : quota}
+          trailing={hasRoomForPill && <Pill text={quota} background="surface" />}
         />
       }
       footer={

@@ -11,7 +11,8 @@ import { MessageRow } from "./MessageRow";
 import { SceneIntroduction } from "./SceneIntroduction";
 import { TypingIndicator } from "./TypingIndicator";
 
-const ESTIMATED_ROW_HEIGHT = 84;
+/** A one-line message. The list sizes its pool of rows by this, so it must not be too large. */
+const ESTIMATED_ROW_HEIGHT = 56;
 
 export function MessageList({ scene, conversation }: { scene: Scene; conversation: Conversation }) {
   const { horizontalPadding } = useLayout();

@@ -1,6 +1,6 @@
 import { useEffect } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { StyleSheet, View } from "react-native";
 import Animated, {
   useAnimatedStyle,
   useSharedValue,
@@ -20,17 +20,19 @@ const DOT_DELAYS_MS = [0, 150, 300];
 export function TypingIndicator() {
   const { t } = useTranslation();
   return (
-    <Bubble
-      speaker="assistant"
-      accessible
-      role="progressbar"
-      aria-label={t("chat.typing")}
-      style={styles.bubble}
-    >
-      {DOT_DELAYS_MS.map((delayMs) => (
-        <Dot key={delayMs} delayMs={delayMs} />
-      ))}
-    </Bubble>
+    <View style={styles.row}>
+      <Bubble
+        speaker="assistant"
+        accessible
+        role="progressbar"
+        aria-label={t("chat.typing")}
+        style={styles.bubble}
+      >
+        {DOT_DELAYS_MS.map((delayMs) => (
+          <Dot key={delayMs} delayMs={delayMs} />
+        ))}
+      </Bubble>
+    </View>
   );
 }
 
@@ -46,13 +48,7 @@ function Dot({ delayMs }: { delayMs: number }) {
 }
 
 const styles = StyleSheet.create({
-  bubble: {
-    alignSelf: "flex-start",
-    flexDirection: "row",
-    alignItems: "center",
-    gap: 5,
-    height: 44,
-    marginBottom: CARD_GAP,
-  },
+  row: { flexDirection: "row", paddingBottom: CARD_GAP },
+  bubble: { flexDirection: "row", alignItems: "center", gap: 5, height: 44 },
   dot: { width: 7, height: 7, borderRadius: 3.5 },
 });

@@ -1,5 +1,6 @@
+import { useRef } from "react";
 import { useTranslation } from "react-i18next";
-import { StyleSheet } from "react-native";
+import { type ScrollView, StyleSheet } from "react-native";
 
 import { Button } from "@/components/button/Button";
 import { Disclosure } from "@/components/disclosure/Disclosure";
@@ -30,7 +31,12 @@ export function RecordingView({ word }: { word: Word }) {
   const savedQuery = useSavedRecording(word.id);
   const editor = useRecordingEditor(word.id);
   const source = editor.draft ?? savedQuery.data ?? null;
-  const capture = useAudioCapture(editor.replaceDraft);
+  const scrollRef = useRef<ScrollView>(null);
+  const capture = useAudioCapture((audio) => {
+    editor.replaceDraft(audio);
+    // On a small phone, the rows that play it are below the visible area.
+    scrollRef.current?.scrollToEnd();
+  });
   const playback = useVoicePlayback(word.english, source);
   const isCapturing = capture.status !== "idle";
   const isPlaying = playback.playingVoice !== null;
@@ -63,7 +69,7 @@ export function RecordingView({ word }: { word: Word }) {
         failureMessage={t("recording.saveFailed")}
         onRetry={isCapturing ? undefined : editor.saveDraft}
       />
-      {editor.saveError === null && <Disclosure text={t("recording.disclosure")} />}
+      {isAvailable && editor.saveError === null && <Disclosure text={t("recording.disclosure")} />}
       <Button
         label={t("recording.save")}
         disabled={!editor.draft || !isAvailable || isCapturing}
@@ -79,7 +85,7 @@ export function RecordingView({ word }: { word: Word }) {
     >
       <QueryView query={savedQuery}>
         {() => (
-          <ScrollContent>
+          <ScrollContent ref={scrollRef}>
             <Surface style={styles.card}>
               <WordPrompt word={word} isCentered />
               <RecordButton

@@ -17,6 +17,7 @@ export function VoiceList({ playback, recordingStatus, disabled }: VoiceListProp
   const { t } = useTranslation();
   const { playingVoice, playVoices, stopPlayback } = playback;
   const isPlaying = playingVoice !== null;
+  const isOwnVoiceDisabled = disabled || recordingStatus === null;
   return (
     <ListSurface>
       <VoiceRow
@@ -27,25 +28,21 @@ export function VoiceList({ playback, recordingStatus, disabled }: VoiceListProp
         disabled={disabled || playingVoice === "own"}
         onPress={isPlaying ? stopPlayback : () => void playVoices(["device"])}
       />
-      {recordingStatus && (
-        <VoiceRow
-          icon={playingVoice === "own" ? "stop" : "play"}
-          title={t("recording.ownVoice")}
-          subtitle={recordingStatus}
-          isPlaying={playingVoice === "own"}
-          disabled={disabled || playingVoice === "device"}
-          onPress={isPlaying ? stopPlayback : () => void playVoices(["own"])}
-        />
-      )}
-      {recordingStatus && (
-        <VoiceRow
-          icon="compare"
-          title={t("recording.compare")}
-          subtitle={t("recording.compareHint")}
-          disabled={disabled || isPlaying}
-          onPress={() => void playVoices(["device", "own"])}
-        />
-      )}
+      <VoiceRow
+        icon={playingVoice === "own" ? "stop" : "play"}
+        title={t("recording.ownVoice")}
+        subtitle={recordingStatus ?? t("recording.none")}
+        isPlaying={playingVoice === "own"}
+        disabled={isOwnVoiceDisabled || playingVoice === "device"}
+        onPress={isPlaying ? stopPlayback : () => void playVoices(["own"])}
+      />
+      <VoiceRow
+        icon="compare"
+        title={t("recording.compare")}
+        subtitle={t("recording.compareHint")}
+        disabled={isOwnVoiceDisabled || isPlaying}
+        onPress={() => void playVoices(["device", "own"])}
+      />
     </ListSurface>
   );
 }

@@ -8,7 +8,7 @@ export const chatText = {
     },
     quotaLeft: "{{remainingCount}}/{{limit}} left",
     quotaTitle: "Messages left today",
-    quotaHint: "Put your words to use in a scene.",
+    quotaHint: "Pick a scene and start talking.",
     limitReached: "Daily limit reached, resets at midnight",
     start: "Start",
     resume: "Resume",
@@ -24,6 +24,6 @@ export const chatText = {
     insertWord: "Insert {{english}}",
     placeholder: "Write in English",
     send: "Send",
-    sendFailed: "Couldn't send. It didn't count against your limit.",
+    sendFailed: "Couldn't send, please try again",
   },
 };

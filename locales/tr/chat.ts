@@ -11,7 +11,7 @@ export const chatText: TurkishTranslation<typeof english> = {
     },
     quotaLeft: "{{remainingCount}}/{{limit}} kaldı",
     quotaTitle: "Bugün kalan mesaj",
-    quotaHint: "Kelimelerini bir sahnede kullan.",
+    quotaHint: "Bir sahne seç, sohbete başla.",
     limitReached: "Günlük sınıra ulaştın, gece yarısı sıfırlanır",
     start: "Başla",
     resume: "Devam et",
@@ -27,6 +27,6 @@ export const chatText: TurkishTranslation<typeof english> = {
     insertWord: "Mesaja ekle: {{english}}",
     placeholder: "İngilizce yaz",
     send: "Gönder",
-    sendFailed: "Gönderilemedi. Mesaj hakkından düşmedi.",
+    sendFailed: "Gönderilemedi, lütfen tekrar dene",
   },
 };
