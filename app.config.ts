@@ -53,12 +53,14 @@ const config: ExpoConfig = {
   locales: { en: "./locales/en/native.json", tr: "./locales/tr/native.json" },
   ios: {
     bundleIdentifier: APPLICATION_ID,
+    buildNumber: "1",
     supportsTablet: true,
     icon: { light: "./assets/images/icon.png", dark: "./assets/images/icon-dark.png" },
     config: { usesNonExemptEncryption: false },
   },
   android: {
     package: APPLICATION_ID,
+    versionCode: 1,
     allowBackup: false,
     blockedPermissions: UNUSED_ANDROID_PERMISSIONS,
     adaptiveIcon: {
