@@ -69,6 +69,7 @@ const config: ExpoConfig = {
       monochromeImage: "./assets/images/adaptive-monochrome.png",
     },
   },
+  experiments: { reactCompiler: true },
   plugins: [
     "expo-router",
     ["expo-localization", { supportedLocales: ["en", "tr"] }],

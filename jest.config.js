@@ -17,5 +17,12 @@ module.exports = {
     ...sharedConfig,
     displayName: platform,
     preset: `jest-expo/${platform}`,
+    // The tests run the output of React Compiler, as the app does.
+    transform: {
+      "\\.[jt]sx?$": [
+        "babel-jest",
+        { caller: { name: "metro", bundler: "jest", platform, supportsReactCompiler: true } },
+      ],
+    },
   })),
 };

@@ -10,6 +10,7 @@ const config: ExpoConfig = {
   platforms: ["ios", "android", "web"],
   orientation: "portrait",
   userInterfaceStyle: "automatic",
+  experiments: { reactCompiler: true },
   web: { output: "single" },
 };
 

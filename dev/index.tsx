@@ -1,4 +1,6 @@
 import "@expo/metro-runtime";
+// This takes the dev parameters out of the URL before expo-router reads it.
+import "./devStore";
 import { registerRootComponent } from "expo";
 import { View } from "react-native";
 import { useStore } from "zustand";

@@ -13,12 +13,12 @@ export function useDatabaseQuery<Data>(
   queryKey: unknown[],
   read: DatabaseTask<Data>
 ): UseQueryResult<Data> {
-  const { database, queryClient } = useRuntime();
+  const { database } = useRuntime();
   const isFocused = useIsFocused();
   return useQuery({
     queryKey,
     queryFn: () => database.read(read),
-    subscribed: isFocused || queryClient.getQueryData(queryKey) === undefined,
+    enabled: (query) => isFocused || query.state.data === undefined,
     placeholderData: keepPreviousData,
   });
 }

@@ -1,5 +1,5 @@
 import { LegendList, type LegendListRef } from "@legendapp/list/react-native";
-import { useDeferredValue, useEffect, useMemo, useRef } from "react";
+import { useDeferredValue, useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet, View } from "react-native";
 
@@ -22,7 +22,7 @@ export function WordList({ items }: { items: WordListItem[] }) {
   const listRef = useRef<LegendListRef>(null);
   // The field shows a keystroke first, and the list follows.
   const filter = useDeferredValue(useWordFilter().filter);
-  const result = useMemo(() => searchWords(items, filter), [items, filter]);
+  const result = searchWords(items, filter);
 
   useEffect(() => {
     void listRef.current?.scrollToOffset({ offset: 0, animated: false });

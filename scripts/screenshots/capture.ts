@@ -86,6 +86,8 @@ async function captureShot(browser: Browser, baseURL: string, shot: Shot, langua
     await shot.prepare?.(shotContext);
     for (const phone of [REGULAR_PHONE, SMALL_PHONE]) {
       await emulatePhone(phone);
+      // react-native-web misses a color scheme change that arrives during a render.
+      await page.waitForTimeout(SETTLE_DELAY_MS);
       for (const colorScheme of ["dark", "light"] as const) {
         await page.emulateMedia({ colorScheme });
         await saveVariant(`${phone.width}.${colorScheme}`);
