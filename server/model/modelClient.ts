@@ -64,4 +64,3 @@ export function createModelClient(config: ModelConfig) {
     },
   };
 }
-export type ModelClient = ReturnType<typeof createModelClient>;

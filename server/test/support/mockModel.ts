@@ -81,4 +81,3 @@ export async function startMockModel() {
     close: () => app.close(),
   };
 }
-export type MockModel = Awaited<ReturnType<typeof startMockModel>>;

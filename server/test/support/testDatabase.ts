@@ -44,4 +44,3 @@ export async function createTestDatabase() {
     drop: () => runQuery(ADMIN_URL, `DROP DATABASE ${identifier} WITH (FORCE)`),
   };
 }
-export type TestDatabase = Awaited<ReturnType<typeof createTestDatabase>>;
