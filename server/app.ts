@@ -12,6 +12,7 @@ import { createQuotas } from "./quotas";
 import { registerAiRoutes } from "./routes/ai";
 import { registerHealthRoute } from "./routes/health";
 import { registerMediaRoutes } from "./routes/media";
+import { registerNotFoundHandler } from "./routes/notFound";
 
 // The longest valid chat request is about 26 KB at three bytes a character.
 const JSON_BODY_LIMIT_BYTES = 32 * 1024;
@@ -59,7 +60,6 @@ export async function createApp(
   });
 
   app.setErrorHandler(handleError);
-  app.setNotFoundHandler((_request, reply) => reply.code(404).send({ message: "Not found" }));
   registerRequestLog(app);
   await app.register(rateLimit, {
     max: config.ADDRESS_REQUESTS_PER_MINUTE,
@@ -68,5 +68,6 @@ export async function createApp(
   await app.register(registerHealthRoute, { pool });
   await app.register(registerAiRoutes, { config, quotas });
   await app.register(registerMediaRoutes, { config, pool, quotas });
+  await app.register(registerNotFoundHandler);
   return app;
 }

@@ -1,5 +1,3 @@
-import { z } from "zod";
-
 /** An expected failure. `message` is sent and logged, so it never quotes a request or a reply. */
 export class HttpError extends Error {
   readonly statusCode: number;
@@ -10,11 +8,8 @@ export class HttpError extends Error {
   }
 }
 
-/** Throws a 400 that names the invalid fields of `value`. */
-export function parseRequest<Value>(schema: z.ZodType<Value>, value: unknown): Value {
-  const result = schema.safeParse(value);
-  if (!result.success) {
-    throw new HttpError(400, z.prettifyError(result.error));
+export class ClientDisconnectedError extends HttpError {
+  constructor() {
+    super(499, "The client disconnected");
   }
-  return result.data;
 }

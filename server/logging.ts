@@ -32,6 +32,10 @@ export function listStackFrames(error: Error): string[] {
 /** Replaces Fastify's request log, which holds the client address and the URL with its media id. */
 export function registerRequestLog(app: FastifyInstance): void {
   app.addHook("onResponse", async (request, reply) => {
+    // Requests to unknown routes come from scanners and would flood the log.
+    if (request.is404) {
+      return;
+    }
     request.log.info(
       {
         method: request.method,

@@ -6,9 +6,10 @@ import { API_PATHS } from "@/api/common";
 import { fillRequestSchema, type FillResponse } from "@/api/fill";
 
 import type { ServerConfig } from "../config";
-import { HttpError, parseRequest } from "../httpError";
+import { HttpError } from "../httpError";
 import { createModelClient } from "../model/modelClient";
 import { InstallQuotaError, type Quotas } from "../quotas";
+import { parseRequest } from "./parseRequest";
 import { createRequestSignal } from "./requestSignal";
 
 export async function registerAiRoutes(

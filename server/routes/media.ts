@@ -1,4 +1,4 @@
-import type { FastifyInstance } from "fastify";
+import type { FastifyInstance, FastifyReply } from "fastify";
 import type { Pool } from "pg";
 import { z } from "zod";
 
@@ -14,8 +14,10 @@ import {
 import { isAacInMp4 } from "../audioFormat";
 import type { ServerConfig } from "../config";
 import { deleteRecording, findRecording, insertRecording } from "../database/recordings";
-import { HttpError, parseRequest } from "../httpError";
+import { ClientDisconnectedError, HttpError } from "../httpError";
 import type { Quotas } from "../quotas";
+import { sendNotFound } from "./notFound";
+import { parseRequest } from "./parseRequest";
 
 const BYTES_PER_MB = 1024 * 1024;
 const RECORDING_ROUTE = `${API_PATHS.media}/:id`;
@@ -38,15 +40,24 @@ export async function registerMediaRoutes(
     done(null, body)
   );
 
-  async function storeRecording(audio: Buffer): Promise<string> {
+  async function storeRecording(audio: Buffer, reply: FastifyReply): Promise<string> {
     const id = await insertRecording(pool, audio, config.MEDIA_STORAGE_LIMIT_MB * BYTES_PER_MB);
     if (id === null) {
       throw new HttpError(429, "The server has reached MEDIA_STORAGE_LIMIT_MB");
     }
+    // Only the response carries the id, so without it no client could delete the row.
+    if (reply.raw.destroyed) {
+      await deleteRecording(pool, id);
+      throw new ClientDisconnectedError();
+    }
     return id;
   }
 
-  app.post(API_PATHS.media, { bodyLimit: MAX_RECORDING_BYTES }, async (request, reply) => {
+  const uploadOptions = {
+    bodyLimit: MAX_RECORDING_BYTES,
+    config: { rateLimit: { max: config.ADDRESS_UPLOADS_PER_HOUR, timeWindow: "1 hour" } },
+  };
+  app.post(API_PATHS.media, uploadOptions, async (request, reply) => {
     const installId = parseRequest(uploadHeadersSchema, request.headers)[INSTALL_ID_HEADER];
     const audio = request.body;
     if (!Buffer.isBuffer(audio) || !(await isAacInMp4(audio))) {
@@ -55,7 +66,7 @@ export async function registerMediaRoutes(
     // The Host header is chosen by the client, so it never goes into the URL.
     const baseUrl = config.PUBLIC_URL ?? app.listeningOrigin;
     const id = await quotas.runWithQuota({ installId, feature: "upload" }, () =>
-      storeRecording(audio)
+      storeRecording(audio, reply)
     );
     const response: UploadResponse = { url: `${baseUrl}${API_PATHS.media}/${id}` };
     return reply.code(201).send(response);
@@ -64,7 +75,7 @@ export async function registerMediaRoutes(
   app.get(RECORDING_ROUTE, async (request, reply) => {
     const audio = await findRecording(pool, parseRequest(recordingParamsSchema, request.params).id);
     if (audio === null) {
-      return reply.callNotFound();
+      return sendNotFound(reply);
     }
     return reply
       .type(RECORDING_CONTENT_TYPE)
@@ -77,6 +88,6 @@ export async function registerMediaRoutes(
       pool,
       parseRequest(recordingParamsSchema, request.params).id
     );
-    return isDeleted ? reply.code(204).send() : reply.callNotFound();
+    return isDeleted ? reply.code(204).send() : sendNotFound(reply);
   });
 }

@@ -1,6 +1,6 @@
 import type { FastifyReply } from "fastify";
 
-import { HttpError } from "../httpError";
+import { ClientDisconnectedError, HttpError } from "../httpError";
 
 /**
  * Returns a signal that aborts with an `HttpError` after `timeoutMs` or when the client
@@ -16,7 +16,7 @@ export function createRequestSignal(reply: FastifyReply, timeoutMs: number): Abo
   function handleClose() {
     clearTimeout(timer);
     if (!reply.raw.writableEnded) {
-      controller.abort(new HttpError(499, "The client disconnected"));
+      controller.abort(new ClientDisconnectedError());
     }
   }
   if (reply.raw.destroyed) {

@@ -14,6 +14,7 @@ import {
   sendChat,
 } from "./support/requests";
 import { startTestServer } from "./support/testServer";
+import { waitUntil } from "./support/waitUntil";
 
 const LIMITED_REQUESTS: Record<string, (client: ApiClient) => Promise<unknown>> = {
   DAILY_FILL_LIMIT: (client) => client.fillWord(FILL_REQUEST),
@@ -30,6 +31,41 @@ for (const [setting, sendRequest] of Object.entries(LIMITED_REQUESTS)) {
     await assert.rejects(sendRequest(client), { reason: "rateLimited" });
   });
 }
+
+test("ADDRESS_UPLOADS_PER_HOUR spans installs", async (context) => {
+  const { client } = await startTestServer(context, { ADDRESS_UPLOADS_PER_HOUR: "1" });
+  await client.uploadRecording(INSTALL_ID, RECORDING);
+
+  await assert.rejects(client.uploadRecording(OTHER_INSTALL_ID, RECORDING), {
+    reason: "rateLimited",
+  });
+});
+
+test("an address over ADDRESS_UPLOADS_PER_HOUR can still download", async (context) => {
+  const { client } = await startTestServer(context, { ADDRESS_UPLOADS_PER_HOUR: "1" });
+  const url = await client.uploadRecording(INSTALL_ID, RECORDING);
+  await assert.rejects(client.uploadRecording(INSTALL_ID, RECORDING), { reason: "rateLimited" });
+
+  await assert.doesNotReject(client.downloadRecording(url));
+});
+
+test("an unknown route is rate-limited before its body is parsed", async (context) => {
+  const { baseUrl } = await startTestServer(context, { ADDRESS_REQUESTS_PER_MINUTE: "1" });
+  assert.equal((await fetch(`${baseUrl}/unknown`)).status, 404);
+
+  assert.equal((await postJson(`${baseUrl}/unknown`, "not JSON")).status, 429);
+});
+
+test("a request to an unknown route is not logged", async (context) => {
+  const { baseUrl, logLines } = await startTestServer(context);
+  const startLineCount = logLines.length;
+
+  await fetch(`${baseUrl}/unknown`);
+  await fetch(`${baseUrl}/health`);
+  await waitUntil(() => logLines.some((line) => line.includes("/health")));
+
+  assert.equal(logLines.length, startLineCount + 1);
+});
 
 test("DAILY_MODEL_CALL_LIMIT spans installs and features", async (context) => {
   const { client } = await startTestServer(context, { DAILY_MODEL_CALL_LIMIT: "1" });
@@ -92,6 +128,7 @@ test("each address behind a trusted proxy has its own limit", async (context) =>
   const { baseUrl } = await startTestServer(context, {
     ADDRESS_REQUESTS_PER_MINUTE: "1",
     TRUSTED_PROXIES: "10.0.0.0/8, 127.0.0.1",
+    PUBLIC_URL: "https://relay.test",
   });
   await fillFromAddress(baseUrl, "192.0.2.1");
 

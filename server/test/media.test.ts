@@ -1,11 +1,16 @@
 import assert from "node:assert/strict";
+import { once } from "node:events";
+import http from "node:http";
 import { test } from "node:test";
+
+import { Client } from "pg";
 
 import { INSTALL_ID_HEADER, MAX_RECORDING_BYTES, RECORDING_CONTENT_TYPE } from "@/api/media";
 
 import { isAacInMp4 } from "../audioFormat";
 import { INSTALL_ID, readFixture, RECORDING } from "./support/requests";
 import { startTestServer } from "./support/testServer";
+import { waitUntil } from "./support/waitUntil";
 
 /** Pads the recording with an MP4 "free" box to exactly `MAX_RECORDING_BYTES`. */
 function createLargestRecording(): Uint8Array {
@@ -91,4 +96,25 @@ test("deleting a recording frees its storage", async (context) => {
   await client.deleteRecording(await client.uploadRecording(INSTALL_ID, recording));
 
   await assert.doesNotReject(client.uploadRecording(INSTALL_ID, recording));
+});
+
+test("an upload whose client disconnects is deleted and refunded", async (context) => {
+  const { baseUrl, database, logLines } = await startTestServer(context);
+  const lockHolder = new Client(database.url);
+  await lockHolder.connect();
+  await lockHolder.query("BEGIN; LOCK TABLE recordings");
+  const headers = { "content-type": RECORDING_CONTENT_TYPE, [INSTALL_ID_HEADER]: INSTALL_ID };
+  const upload = http.request(`${baseUrl}/media`, { method: "POST", headers }).end(RECORDING);
+  await waitUntil(async () => (await database.runQuery("SELECT FROM install_counters")).length > 0);
+
+  // The error follows the server's half of the close, so the server has seen the disconnect.
+  upload.socket?.end();
+  await once(upload, "error");
+  await lockHolder.end();
+  await waitUntil(() => logLines.some((line) => line.includes("The client disconnected")));
+
+  assert.deepEqual(await database.runQuery("SELECT id FROM recordings"), []);
+  assert.deepEqual(await database.runQuery("SELECT used_count FROM install_counters"), [
+    { used_count: 0 },
+  ]);
 });
