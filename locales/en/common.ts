@@ -98,6 +98,10 @@ export const commonText = {
       diskFull: "Your phone's storage is full. Free some space and try again. Nothing was lost.",
       unknown: "Nothing was changed. Please try again.",
     },
+    notSaved: {
+      diskFull: "Not saved: your phone's storage is full. Free some space and try again.",
+      unknown: "That wasn't saved. Please try again.",
+    },
     notFoundTitle: "This page doesn't exist",
     notFoundMessage: "The link may be old or mistyped.",
     goHome: "Go to Home",

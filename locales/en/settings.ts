@@ -30,7 +30,7 @@ export const settingsText = {
   reminder: {
     toggle: "Daily reminder",
     toggleHint: "Skipped once you have studied",
-    time: "At about",
+    time: "Time",
     denied: "Notifications are off for Beşkutu, so the reminder is off too.",
     notification: {
       title: "Your boxes are waiting",

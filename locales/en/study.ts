@@ -10,10 +10,6 @@ export const studyText = {
     againToday: "again today",
     emptyTitle: "Nothing to study right now",
     emptyMessage: "Home shows what comes next.",
-    saveError: {
-      diskFull: "Not saved: your phone's storage is full. Free some space and try again.",
-      unknown: "That wasn't saved. Please try again.",
-    },
   },
   summary: {
     title: "SESSION COMPLETE",
@@ -22,6 +18,6 @@ export const studyText = {
     forgotten: "forgotten",
     dueTomorrow: "{{count, number}} due tomorrow",
     setAside: "{{count, number}} set aside",
-    forgottenLabel: "FORGOTTEN TODAY",
+    forgottenLabel: "FORGOTTEN IN THIS SESSION",
   },
 };

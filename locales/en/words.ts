@@ -31,6 +31,7 @@ export const wordsText = {
     deleteTitle: "Delete “{{english}}”?",
     deleteMessage:
       "Its progress, sentence checks and recording are deleted too. This cannot be undone.",
+    historyLimit: "The last {{count}} answers are shown.",
     history: "Review history",
     schedule: {
       new: "Not studied yet",

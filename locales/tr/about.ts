@@ -25,10 +25,10 @@ export const aboutText: TurkishTranslation<typeof english> = {
       ],
     },
     privacy: {
-      title: "Telefonundan ne çıkar?",
+      title: "Hangi veriler gönderilir?",
       sections: [
         {
-          heading: "Çalışırken hiçbir şey",
+          heading: "Çalışırken hiçbir şey gönderilmez",
           body: "Kelimelerin, ilerlemen, istatistiklerin ve ayarların bu telefonda kalır. Hesap, reklam ya da kullanım takibi yoktur.",
         },
         {
@@ -37,7 +37,7 @@ export const aboutText: TurkishTranslation<typeof english> = {
         },
         {
           heading: "Ses kayıtları",
-          body: "Bir ses kaydı yalnızca sen kaydettiğinde yüklenir. Kaydı ya da kelimesini silene kadar sunucumuzda durur.",
+          body: "Ses kaydın yalnızca Kaydet'e dokunduğunda yüklenir. Kaydı ya da kelimesini uygulamadan silene kadar sunucumuzda durur.",
         },
         {
           heading: "Rastgele bir kimlik",

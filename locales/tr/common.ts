@@ -19,7 +19,7 @@ export const commonText: TurkishTranslation<typeof english> = {
     openSystemSettings: "Sistem ayarlarını aç",
     number: "{{value, number}}",
     percent: "%{{value}}",
-    box: "Kutu {{box}}",
+    box: "{{box}}. kutu",
     status: {
       new: "Yeni",
       setAside: "Kenarda",
@@ -37,7 +37,7 @@ export const commonText: TurkishTranslation<typeof english> = {
     dayCount: "{{count, number}} gün",
     wordCount: "{{count, number}} kelime",
     reviewCount: "{{count, number}} tekrar",
-    lapseCount: "{{count, number}} unutma",
+    lapseCount: "{{count, number}} kez unutuldu",
   },
   datePatterns: {
     day: "d MMMM",
@@ -97,8 +97,12 @@ export const commonText: TurkishTranslation<typeof english> = {
       diskFull: "Telefonunda yer kalmadı. Biraz yer açıp tekrar dene. Hiçbir şey kaybolmadı.",
       unknown: "Hiçbir şey değişmedi. Lütfen tekrar dene.",
     },
+    notSaved: {
+      diskFull: "Kaydedilemedi: telefonunda yer kalmadı. Biraz yer açıp tekrar dene.",
+      unknown: "Kaydedilemedi. Lütfen tekrar dene.",
+    },
     notFoundTitle: "Böyle bir sayfa yok",
     notFoundMessage: "Bağlantı eski ya da hatalı olabilir.",
-    goHome: "Ana ekrana dön",
+    goHome: "Bugün sekmesine dön",
   },
 };

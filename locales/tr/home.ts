@@ -30,7 +30,7 @@ export const homeText: TurkishTranslation<typeof english> = {
     done: "Bugünlük tamam",
     nothingDue: "Bugün tekrar yok",
     nextDue: "Sırada: {{when}} {{count, number}} kelime",
-    limitIsZero: "Günlük sınırın yeni kelimeye izin vermiyor.",
+    limitIsZero: "Günlük sınırın nedeniyle yeni kelime gelmiyor.",
     changeLimit: "Günlük sınırı değiştir",
     boxes: "KUTULARIN",
     packProgress: "1. kutuyu geçen: {{doneCount}} / {{wordCount}}",
@@ -54,7 +54,7 @@ export const homeText: TurkishTranslation<typeof english> = {
     title: "Paketler",
     progress: "{{doneCount}} / {{wordCount}} kelime",
     deactivation:
-      "Bir paketi kapatınca yalnızca yeni kelimeleri durur. Başladığın kelimeler gelmeye devam eder.",
+      "Bir paketi kapatırsan o paketten yeni kelime gelmez. Başladığın kelimeler gelmeye devam eder.",
     credit:
       "Kelime seviyeleri: The CEFR-J Wordlist 1.5 (Yukio Tono, Tokyo University of Foreign Studies; kaynak gösterilerek serbestçe kullanılır) ve Octanove Vocabulary Profile C1/C2 1.0 (Octanove Labs; CC BY-SA 4.0).",
   },

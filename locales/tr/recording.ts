@@ -22,7 +22,7 @@ export const recordingText: TurkishTranslation<typeof english> = {
     compareHint: "İkisini art arda dinle",
     save: "Kaydet",
     saveFailed: "Kaydedilemedi. Ses kaydın hâlâ burada.",
-    disclosure: "Kaydet, sesini sunucumuza yükler.",
+    disclosure: "Kaydet'e dokununca ses kaydın sunucumuza yüklenir.",
     delete: "Kaydı sil",
     deleteTitle: "Bu kayıt silinsin mi?",
     deleteMessage: "Hem telefonundan hem sunucumuzdan silinir.",

@@ -27,13 +27,13 @@ export const settingsText: TurkishTranslation<typeof english> = {
       "Kutuların, tekrar geçmişin, etkinliğin ve serin silinir. Eklediğin kelimeler, açık paketlerin, sohbetlerin ve ayarların kalır. Bu işlem geri alınamaz.",
     resetConfirm: "Sıfırla",
     resetDoneTitle: "İlerleme sıfırlandı",
-    resetDoneMessage: "Bütün kelimeler yeniden başa döndü.",
+    resetDoneMessage: "Bütün kelimeler başa döndü.",
     version: "Beşkutu {{version}}",
   },
   reminder: {
     toggle: "Günlük hatırlatma",
     toggleHint: "Çalıştığın günlerde gelmez",
-    time: "Yaklaşık saat",
+    time: "Saat",
     denied: "Beşkutu için bildirimler kapalı, bu yüzden hatırlatma da kapalı.",
     notification: {
       title: "Kutuların seni bekliyor",

@@ -12,11 +12,7 @@ export const studyText: TurkishTranslation<typeof english> = {
     alreadyKnow: "Zaten biliyorum",
     againToday: "bugün yine",
     emptyTitle: "Çalışacak kelime yok",
-    emptyMessage: "Sıradakileri ana ekranda görebilirsin.",
-    saveError: {
-      diskFull: "Kaydedilemedi: telefonunda yer kalmadı. Biraz yer açıp tekrar dene.",
-      unknown: "Kaydedilemedi. Lütfen tekrar dene.",
-    },
+    emptyMessage: "Sıradakileri Bugün sekmesinde görebilirsin.",
   },
   summary: {
     title: "ÇALIŞMA TAMAMLANDI",
@@ -25,6 +21,6 @@ export const studyText: TurkishTranslation<typeof english> = {
     forgotten: "unutulan",
     dueTomorrow: "Yarın {{count, number}} tekrar",
     setAside: "{{count, number}} kelime kenara ayrıldı",
-    forgottenLabel: "BUGÜN UNUTTUKLARIN",
+    forgottenLabel: "BU ÇALIŞMADA UNUTTUKLARIN",
   },
 };
