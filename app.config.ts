@@ -1,5 +1,5 @@
 import type { ExpoConfig } from "expo/config";
-import { withEntitlementsPlist } from "expo/config-plugins";
+import { AndroidConfig, withAndroidManifest, withEntitlementsPlist } from "expo/config-plugins";
 
 import turkishText from "./locales/tr/native.json";
 import { version } from "./package.json";
@@ -93,8 +93,24 @@ const config: ExpoConfig = {
   ],
 };
 
-// expo-notifications adds the push entitlement, which a local reminder does not need.
-export default withEntitlementsPlist(config, (mod) => {
-  delete mod.modResults["aps-environment"];
-  return mod;
-});
+/** expo-notifications adds this entitlement, which a local reminder does not need. */
+function withoutPushEntitlement(baseConfig: ExpoConfig): ExpoConfig {
+  return withEntitlementsPlist(baseConfig, (mod) => {
+    delete mod.modResults["aps-environment"];
+    return mod;
+  });
+}
+
+/** A new text or display size would recreate the activity, and expo-speech does not survive that. */
+function withSizeChangeHandling(baseConfig: ExpoConfig): ExpoConfig {
+  return withAndroidManifest(baseConfig, (mod) => {
+    const attributes = AndroidConfig.Manifest.getMainActivityOrThrow(mod.modResults).$;
+    const changes = attributes["android:configChanges"]?.split("|") ?? [];
+    attributes["android:configChanges"] = [...new Set([...changes, "fontScale", "density"])].join(
+      "|"
+    );
+    return mod;
+  });
+}
+
+export default withSizeChangeHandling(withoutPushEntitlement(config));

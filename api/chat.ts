@@ -12,7 +12,6 @@ export const MAX_HISTORY_TURN_COUNT = 10;
 const chatTextSchema = z.string().trim().pipe(chatMessageSchema.shape.text);
 
 const chatTurnSchema = chatMessageSchema.pick({ role: true, text: true });
-export type ChatTurn = z.infer<typeof chatTurnSchema>;
 
 export const chatRequestSchema = z.object({
   installId: installIdSchema,

@@ -5,12 +5,10 @@ import {
   computeAnswerOutcome,
 } from "@/domain/answer";
 import { createDayActivity } from "@/domain/dayActivity";
-import type { LocalDate } from "@/domain/localDate";
-import { EMPTY_STREAK } from "@/domain/streak";
 
 import type { SqlConnection } from "./connection";
 import { getDayActivity, saveDayActivity } from "./dayActivities";
-import { getProgress, insertMissingProgress, saveProgress } from "./progress";
+import { getProgress, saveProgress } from "./progress";
 import { deleteReviewLog, saveReviewLog } from "./reviewLogs";
 import { getStreak, saveStreak } from "./streak";
 
@@ -18,11 +16,13 @@ export async function recordAnswer(
   connection: SqlConnection,
   answer: Answer
 ): Promise<AnswerOutcome> {
-  const before: AnswerState = {
-    progress: await getProgress(connection, answer.wordId),
-    activity: await getDayActivity(connection, answer.localDate),
-    streak: await getStreak(connection),
-  };
+  // The reads overlap their native round trips. Writes must not: one could outlive a rollback.
+  const [progress, activity, streak] = await Promise.all([
+    getProgress(connection, answer.wordId),
+    getDayActivity(connection, answer.localDate),
+    getStreak(connection),
+  ]);
+  const before = { progress, activity, streak };
   const outcome = computeAnswerOutcome(before, answer);
   await saveChangedState(connection, before, outcome.after);
   await saveReviewLog(connection, outcome.log);
@@ -39,17 +39,6 @@ export async function undoAnswer(connection: SqlConnection, outcome: AnswerOutco
   if (outcome.frozenActivity) {
     await saveDayActivity(connection, createDayActivity(outcome.frozenActivity.date));
   }
-}
-
-/** Clears everything that answers have written. */
-export async function resetAllProgress(connection: SqlConnection, today: LocalDate): Promise<void> {
-  await connection.execAsync(`
-    DELETE FROM progress;
-    DELETE FROM reviewLogs;
-    DELETE FROM dayActivities;
-  `);
-  await saveStreak(connection, EMPTY_STREAK);
-  await insertMissingProgress(connection, today);
 }
 
 async function saveChangedState(connection: SqlConnection, stored: AnswerState, next: AnswerState) {

@@ -21,7 +21,8 @@ export async function openDatabase(
     await syncPackContent(database, packContent, now);
     return database;
   } catch (error) {
-    await connection.closeAsync();
+    // A failure to close must not hide the cause.
+    await connection.closeAsync().catch(() => {});
     throw error;
   }
 }

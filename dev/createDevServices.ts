@@ -55,6 +55,7 @@ export function createDevServices(): Services {
       requestPermission: async () => isPermitted() && services.reminder.requestPermission(),
     },
     speech: {
+      ...services.speech,
       speakText: async (text, rate) =>
         devStore.getState().lacksEnglishVoice
           ? "noEnglishVoice"

@@ -2,7 +2,7 @@ import "@expo/metro-runtime";
 // This takes the dev parameters out of the URL before expo-router reads it.
 import "./devStore";
 import { registerRootComponent } from "expo";
-import { View } from "react-native";
+import { SafeAreaProvider } from "react-native-safe-area-context";
 import { useStore } from "zustand";
 
 import { App } from "@/App";
@@ -16,10 +16,10 @@ const services = createDevServices();
 function DevApp() {
   const { isLoaded, hasMenu } = useStore(devStore);
   return (
-    <View style={{ flex: 1 }}>
+    <SafeAreaProvider>
       {isLoaded && <App services={services} />}
       {isLoaded && hasMenu && <DevMenu />}
-    </View>
+    </SafeAreaProvider>
   );
 }
 

@@ -80,7 +80,7 @@ export async function loadScenario(rawConnection: SqlConnection, name: ScenarioN
   });
 }
 
-export async function applyScenario(connection: SqlConnection, scenario: Scenario, now: Date) {
+async function applyScenario(connection: SqlConnection, scenario: Scenario, now: Date) {
   const { levels, history, ownWord, compoundWordCount = 0 } = scenario;
   const today: LocalDate = toLocalDate(now);
   for (const level of levels) {

@@ -48,13 +48,17 @@ export function computeAnswerOutcome(before: AnswerState, answer: Answer): Answe
   const { streak, frozenDate } = recordStudyDay(before.streak, today);
   return {
     before,
-    after: { progress, streak, activity: countReview(before, result, today) },
+    after: { progress, streak, activity: addReviewToActivity(before, result, today) },
     log: { ...answer, boxBefore, boxAfter: progress.box },
     frozenActivity: frozenDate ? { ...createDayActivity(frozenDate), freezeUsed: true } : null,
   };
 }
 
-function countReview(before: AnswerState, result: ReviewResult, today: LocalDate): DayActivity {
+function addReviewToActivity(
+  before: AnswerState,
+  result: ReviewResult,
+  today: LocalDate
+): DayActivity {
   const { progress, activity } = before;
   const isRecallAttempt = progress.lastReviewDate !== null && progress.lastReviewDate < today;
   return {

@@ -11,8 +11,19 @@ type Token = TextRange & { text: string };
 // A hyphen separates tokens, so "well-known" and "well known" match each other.
 const TOKEN_PATTERN = /[\p{L}\p{M}\d]+(?:['’][\p{L}\p{M}]+)*/gu;
 
+/** Forms of pack words that WordNet lists as words of their own. */
+const IRREGULAR_LEMMAS = new Map([
+  ["people", "person"],
+  ["farther", "far"],
+  ["further", "far"],
+  ["farthest", "far"],
+  ["furthest", "far"],
+  ["less", "little"],
+  ["least", "little"],
+]);
+
 /** Evaluates the WordNet tables on first call, which keeps them off the start-up path. */
-export function loadLemmatizer(): typeof Lemmatizer {
+function loadLemmatizer(): typeof Lemmatizer {
   return require("wink-lemmatizer");
 }
 
@@ -65,7 +76,7 @@ function listLemmas(token: string): Set<string> {
       .add(stem)
       .add(base.replace(/(ed|ing)$/, "e"));
   }
-  return lemmas.add(token);
+  return lemmas.add(token).add(IRREGULAR_LEMMAS.get(base) ?? base);
 }
 
 /** The lemmatizer removes a plural "s" only from a noun that WordNet lists. */

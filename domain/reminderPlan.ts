@@ -10,7 +10,7 @@ import {
 import { type TimeOfDay, timeOfDaySchema, toInstant } from "./timeOfDay";
 
 /** iOS keeps 64 pending notifications. */
-export const DATED_REMINDER_COUNT = 60;
+const DATED_REMINDER_COUNT = 60;
 
 /** What was last handed to the operating system, which does not report its deliveries. */
 export const reminderRecordSchema = z.object({

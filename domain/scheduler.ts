@@ -1,3 +1,4 @@
+import { clamp } from "./clamp";
 import { addLocalDays, type LocalDate } from "./localDate";
 import {
   type Box,
@@ -71,8 +72,4 @@ function changeEase(ease: number, changeTenths: number): number {
 /** Integer tenths keep floating-point error out of the ease and of half-up rounding. */
 function toTenths(ease: number): number {
   return Math.round(ease * 10);
-}
-
-function clamp(value: number, min: number, max: number): number {
-  return Math.min(Math.max(value, min), max);
 }

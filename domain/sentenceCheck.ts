@@ -2,7 +2,7 @@ import { z } from "zod";
 
 export const SENTENCE_LIMITS = { minLength: 3, maxLength: 300, feedbackLength: 600 } as const;
 
-export const verdictSchema = z.enum(["correct", "minorIssues", "incorrect"]);
+const verdictSchema = z.enum(["correct", "minorIssues", "incorrect"]);
 export type Verdict = z.infer<typeof verdictSchema>;
 
 export const sentenceCheckSchema = z.object({

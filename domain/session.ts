@@ -4,7 +4,7 @@ import { isDue } from "./scheduler";
 import type { Word } from "./word";
 
 /** A forgotten card returns after this many other cards, or at the end of a shorter queue. */
-export const RETRY_OFFSET = 10;
+const RETRY_OFFSET = 10;
 export const PRACTICE_CARD_COUNT = 10;
 
 /** `daily` is the scheduled session. The other modes are extra practice. */

@@ -4,7 +4,7 @@ import { useServices } from "@/contexts/ServicesContext";
 import { toEnglishKey } from "@/domain/word";
 import { fillEmptyFields } from "@/domain/wordForm";
 import { normalizeInput } from "@/domain/wordInput";
-import { requireApi } from "@/services/apiErrors";
+import { requireApi } from "@/services/apiClient";
 
 import { useSetting } from "./useSettings";
 import type { WordFormApi } from "./useWordForm";

@@ -20,7 +20,7 @@ export function useBackup() {
   const { backupFiles, clock, dialogs, reminder } = useServices();
   const { database, settingsStore } = useRuntime();
   const { showAlert, requestConfirmation } = useDialogs();
-  const { formatDate } = useFormat();
+  const { formatInstant } = useFormat();
   const [task, setTask] = useState<BackupTask | null>(null);
   const isRunning = useRef(false);
 
@@ -91,7 +91,7 @@ export function useBackup() {
   }
 
   function confirmReplacement(backup: Backup) {
-    const date = formatDate(toLocalDate(new Date(backup.exportedAt)), "fullDate");
+    const date = formatInstant(backup.exportedAt, "fullDate");
     return requestConfirmation({
       title: t("backup.confirmTitle"),
       message: t("backup.confirmMessage", { date, ...summarizeBackup(backup) }),

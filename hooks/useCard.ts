@@ -3,7 +3,7 @@ import { listRecentReviewLogs } from "@/database/reviewLogs";
 
 import { useDatabaseQuery } from "./useDatabaseQuery";
 
-const HISTORY_ENTRY_COUNT = 30;
+export const HISTORY_ENTRY_COUNT = 30;
 
 /** The data is null when no word has `wordId`. */
 export function useCard(wordId: string) {

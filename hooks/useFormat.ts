@@ -3,17 +3,28 @@ import { enUS } from "date-fns/locale/en-US";
 import { tr } from "date-fns/locale/tr";
 import { useTranslation } from "react-i18next";
 
-import { countDaysBetween, type LocalDate, parseLocalDate } from "@/domain/localDate";
+import { countDaysBetween, type LocalDate, parseLocalDate, toLocalDate } from "@/domain/localDate";
 import type { WordStatus } from "@/domain/wordCounts";
 import type { en } from "@/locales/en";
+
+type DatePattern = keyof typeof en.datePatterns;
 
 export function useFormat() {
   const { t, i18n } = useTranslation();
   const isTurkish = i18n.language === "tr";
 
+  function formatDate(date: LocalDate, pattern: DatePattern) {
+    return format(parseLocalDate(date), t(`datePatterns.${pattern}`), {
+      locale: isTurkish ? tr : enUS,
+    });
+  }
+
   return {
-    formatDate: (date: LocalDate, pattern: keyof typeof en.datePatterns) =>
-      format(parseLocalDate(date), t(`datePatterns.${pattern}`), { locale: isTurkish ? tr : enUS }),
+    formatDate,
+
+    /** Formats the local date of an ISO 8601 `instant`. */
+    formatInstant: (instant: string, pattern: DatePattern) =>
+      formatDate(toLocalDate(new Date(instant)), pattern),
 
     /** Returns "today", "tomorrow" or "in 3 days". A past `date` counts as today. */
     formatRelativeDay: (date: LocalDate, today: LocalDate) => {
@@ -35,6 +46,6 @@ export function useFormat() {
       typeof status === "number" ? t("common.box", { box: status }) : t(`common.status.${status}`),
 
     /** Maps the Turkish "i" explicitly, because Hermes leaves locale rules to the platform. */
-    toCapitals: (text: string) => (isTurkish ? text.replaceAll("i", "İ") : text).toUpperCase(),
+    toUpperCase: (text: string) => (isTurkish ? text.replaceAll("i", "İ") : text).toUpperCase(),
   };
 }

@@ -4,13 +4,13 @@ import { useEffect, useEffectEvent, useState } from "react";
 import { useRuntime } from "@/contexts/RuntimeContext";
 import { useServices } from "@/contexts/ServicesContext";
 import { getRecordingCounts } from "@/database/recordings";
-import { deletePendingUploads, deleteUnreferencedFiles } from "@/stores/recordingSync";
+import { processPendingDeletions, deleteUnreferencedFiles } from "@/stores/recordingSync";
 
 import { useAiAvailability } from "./useAiAvailability";
 import { useDatabaseQuery } from "./useDatabaseQuery";
 
 /**
- * Deletes the local copies and the uploads of deleted recordings: on start, when the recordings
+ * Deletes the local copies and the uploads of deleted recordings: on start, when their counts
  * change, on reconnecting and on each return to the foreground. Mount it once.
  */
 export function useRecordingCleanup(): void {
@@ -26,7 +26,7 @@ export function useRecordingCleanup(): void {
     }
     enqueue(() => deleteUnreferencedFiles(database, recordingFiles)).catch(logFailure);
     if (api && isAvailable && counts.pendingCount > 0) {
-      enqueue(() => deletePendingUploads(database, api)).catch(logFailure);
+      enqueue(() => processPendingDeletions(database, api)).catch(logFailure);
     }
   });
 

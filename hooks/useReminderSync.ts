@@ -1,11 +1,10 @@
-import { router } from "expo-router";
 import { useEffect, useEffectEvent } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useRuntime } from "@/contexts/RuntimeContext";
 import { useServices } from "@/contexts/ServicesContext";
 import { getDayActivity } from "@/database/dayActivities";
-import { syncReminder } from "@/stores/syncReminder";
+import { syncReminder } from "@/stores/reminderSync";
 
 import { useDatabaseQuery } from "./useDatabaseQuery";
 import { useSetting } from "./useSettings";
@@ -34,5 +33,4 @@ export function useReminderSync(): void {
 
   useEffect(() => runSync(), [reminderOn, reminderTime, isStudiedToday, i18n.language]);
   useEffect(() => services.clock.subscribe(runSync), [services]);
-  useEffect(() => services.reminder.subscribeToTaps(() => router.navigate("/study")), [services]);
 }

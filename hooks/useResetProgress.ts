@@ -1,6 +1,6 @@
 import { useTranslation } from "react-i18next";
 
-import { resetAllProgress } from "@/database/answers";
+import { resetAllProgress } from "@/database/reset";
 
 import { useDatabaseWrite } from "./useDatabaseWrite";
 import { useDialogs } from "./useDialogs";

@@ -9,7 +9,7 @@ import { listRecentSentenceChecks, saveSentenceCheck } from "@/database/sentence
 import type { SentenceCheck } from "@/domain/sentenceCheck";
 import { createSentenceInputSchema } from "@/domain/sentenceInput";
 import type { Word } from "@/domain/word";
-import { requireApi } from "@/services/apiErrors";
+import { requireApi } from "@/services/apiClient";
 
 import { useAiAvailability } from "./useAiAvailability";
 import { useDatabaseQuery } from "./useDatabaseQuery";

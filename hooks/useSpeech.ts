@@ -1,4 +1,4 @@
-import { useState } from "react";
+import { useEffect, useEffectEvent, useState } from "react";
 import { useTranslation } from "react-i18next";
 
 import { useRuntime } from "@/contexts/RuntimeContext";
@@ -12,6 +12,7 @@ export function useSpeech() {
   const { showAlert } = useDialogs();
   const { t } = useTranslation();
   const [utteranceCount, setUtteranceCount] = useState(0);
+  const isSpeaking = utteranceCount > 0;
 
   async function speakText(text: string) {
     setUtteranceCount((count) => count + 1);
@@ -22,5 +23,14 @@ export function useSpeech() {
     }
   }
 
-  return { speakText, isSpeaking: utteranceCount > 0 };
+  function stopSpeech() {
+    if (isSpeaking) {
+      speech.stopSpeech();
+    }
+  }
+
+  const stopOnUnmount = useEffectEvent(stopSpeech);
+  useEffect(() => () => stopOnUnmount(), []);
+
+  return { speakText, stopSpeech, isSpeaking };
 }

@@ -3,7 +3,6 @@ import { useStore } from "zustand";
 
 import { useRuntime } from "@/contexts/RuntimeContext";
 import { useServices } from "@/contexts/ServicesContext";
-import { loadLemmatizer } from "@/domain/inflection";
 import type { SessionMode } from "@/domain/session";
 import { createSessionStore } from "@/stores/sessionStore";
 
@@ -29,13 +28,6 @@ export function useStudySession(mode: SessionMode) {
     }
   });
   useEffect(() => loadQueueOnDateChange(), [today]);
-
-  // The back of a card needs the lemmatizer. It loads while the learner reads the first front.
-  const hasSession = state.session !== null;
-  useEffect(() => {
-    const timer = hasSession ? setTimeout(loadLemmatizer, 0) : undefined;
-    return () => clearTimeout(timer);
-  }, [hasSession]);
 
   return { ...state, loadQueue };
 }

@@ -17,7 +17,7 @@ export type VoicePlayback = ReturnType<typeof useVoicePlayback>;
 /** Plays `english` in the device voice, and `source` in the learner's own. */
 export function useVoicePlayback(english: string, source: AudioSource) {
   const { api, network, recorder, recordingFiles } = useServices();
-  const { speakText } = useSpeech();
+  const { speakText, stopSpeech } = useSpeech();
   const [playingVoice, setPlayingVoice] = useState<Voice | null>(null);
   const [failure, setFailure] = useState<{ source: AudioSource; error: PlaybackError } | null>(
     null
@@ -62,7 +62,10 @@ export function useVoicePlayback(english: string, source: AudioSource) {
     // An error ends with the recording that it is about.
     error: failure?.source === source ? failure.error : null,
     playVoices,
-    stopPlayback: () => controllerRef.current?.abort(),
+    stopPlayback: () => {
+      controllerRef.current?.abort();
+      stopSpeech();
+    },
   };
 }
 

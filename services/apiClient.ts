@@ -11,24 +11,7 @@ import {
   uploadResponseSchema,
 } from "@/api/media";
 
-export type ApiErrorReason = "timeout" | "network" | "malformed" | "rateLimited" | "refused";
-
-export class ApiError extends Error {
-  readonly reason: ApiErrorReason;
-  /** The HTTP status, when the server answered with an error status. */
-  readonly status: number | undefined;
-
-  constructor(
-    reason: ApiErrorReason,
-    message: string,
-    options?: ErrorOptions & { status?: number }
-  ) {
-    super(message, options);
-    this.name = "ApiError";
-    this.reason = reason;
-    this.status = options?.status;
-  }
-}
+import { ApiError } from "./apiErrors";
 
 /** Every method rejects with an `ApiError`. */
 export interface ApiClient {
@@ -49,6 +32,14 @@ interface BufferedResponse {
 }
 
 const MEDIA_PATH_PATTERN = new RegExp(`${API_PATHS.media}/([^/]+)$`);
+
+/** For an action whose control is disabled in a build without a server. */
+export function requireApi(api: ApiClient | null): ApiClient {
+  if (!api) {
+    throw new Error("api is null: this build has no EXPO_PUBLIC_API_URL");
+  }
+  return api;
+}
 
 export function createApiClient(baseUrl: string, fetchResponse: typeof fetch = fetch): ApiClient {
   const rootUrl = baseUrl.replace(/\/+$/, "");

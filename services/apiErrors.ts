@@ -1,11 +1,20 @@
-import { type ApiClient, ApiError } from "./apiClient";
+export type ApiErrorReason = "timeout" | "network" | "malformed" | "rateLimited" | "refused";
 
-/** For an action whose control is disabled in a build without a server. */
-export function requireApi(api: ApiClient | null): ApiClient {
-  if (!api) {
-    throw new Error("api is null: this build has no EXPO_PUBLIC_API_URL");
+export class ApiError extends Error {
+  readonly reason: ApiErrorReason;
+  /** The HTTP status, when the server answered with an error status. */
+  readonly status: number | undefined;
+
+  constructor(
+    reason: ApiErrorReason,
+    message: string,
+    options?: ErrorOptions & { status?: number }
+  ) {
+    super(message, options);
+    this.name = "ApiError";
+    this.reason = reason;
+    this.status = options?.status;
   }
-  return api;
 }
 
 export function isRateLimited(error: unknown): boolean {

@@ -28,10 +28,15 @@ const IOS_FEEDBACK: Record<AnswerResult, () => Promise<void>> = {
 export const phoneHaptics: Haptics = {
   playAnswerFeedback(result) {
     const feedback =
-      Platform.OS === "android"
-        ? performAndroidHapticsAsync(ANDROID_FEEDBACK[result])
-        : IOS_FEEDBACK[result]();
+      Platform.OS === "android" ? playAndroidFeedback(result) : IOS_FEEDBACK[result]();
     // A device that lacks the effect rejects, which must not disturb the answer.
     feedback.catch(() => {});
   },
 };
+
+/** `Confirm` and `Reject` need Android 11. */
+function playAndroidFeedback(result: AnswerResult): Promise<void> {
+  return performAndroidHapticsAsync(ANDROID_FEEDBACK[result]).catch(() =>
+    performAndroidHapticsAsync(AndroidHaptics.Virtual_Key)
+  );
+}

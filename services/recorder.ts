@@ -58,7 +58,7 @@ function usePhoneMicrophone(): Microphone {
     async stopRecording() {
       try {
         await recorder.stop();
-        return await takeFileContent(recorder.uri);
+        return await readAndDeleteFile(recorder.uri);
       } finally {
         await setAudioMode("playback");
       }
@@ -67,7 +67,7 @@ function usePhoneMicrophone(): Microphone {
 }
 
 /** Reads the file at `uri` and deletes it. */
-async function takeFileContent(uri: string | null): Promise<Uint8Array> {
+async function readAndDeleteFile(uri: string | null): Promise<Uint8Array> {
   if (!uri) {
     throw new Error("The recorder has no file uri");
   }

@@ -23,8 +23,8 @@ export interface Reminder {
   requestPermission(): Promise<boolean>;
   /** Leaves one reminder a day at `time`, and no second one on a day that already had one. */
   schedule(time: TimeOfDay): Promise<void>;
-  /** Skips today's reminder and keeps those of the following days. */
-  cancelToday(): Promise<void>;
+  /** Skips today's reminder and keeps those of the following days, at `time` if it is given. */
+  cancelToday(time?: TimeOfDay): Promise<void>;
   cancelAll(): Promise<void>;
   /** Calls `listener` when the learner taps a reminder, also one that launched the app. */
   subscribeToTaps(listener: () => void): () => void;
@@ -54,7 +54,7 @@ export function createPhoneReminder(storage: KeyValueStorage, clock: Clock): Rem
 
   async function saveRecord(record: ReminderRecord) {
     lastRecord = record;
-    // A full disk must not fail `schedule`, because the `cancelToday` after it would be skipped.
+    // On a full disk the notifications are still scheduled, and `lastRecord` serves until exit.
     await storage.setItem(STORAGE_KEY, JSON.stringify(record)).catch(() => {});
   }
 
@@ -81,8 +81,10 @@ export function createPhoneReminder(storage: KeyValueStorage, clock: Clock): Rem
       return (await Notifications.requestPermissionsAsync()).granted;
     },
     schedule: (time) => enqueue(() => applyRequest({ time, skipsToday: false })),
-    cancelToday: () =>
-      enqueue(async () => applyRequest({ time: (await readRecord()).time, skipsToday: true })),
+    cancelToday: (time) =>
+      enqueue(async () =>
+        applyRequest({ time: time ?? (await readRecord()).time, skipsToday: true })
+      ),
     cancelAll: () => enqueue(() => applyRequest({ time: null, skipsToday: false })),
     subscribeToTaps(listener) {
       function handleResponse() {

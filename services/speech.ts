@@ -8,10 +8,11 @@ export type SpeechResult = "spoken" | "noEnglishVoice" | "failed";
 export interface Speech {
   /** Interrupts the current utterance. Resolves when this one ends or is interrupted. */
   speakText(text: string, rate: number): Promise<SpeechResult>;
+  stopSpeech(): void;
 }
 
 // Android answers only after its engine has initialized, which may never happen.
-const VOICE_LIST_TIMEOUT_MS = 5000;
+const ENGINE_TIMEOUT_MS = 5000;
 
 export function createPhoneSpeech(): Speech {
   let voiceLookup = findEnglishVoice();
@@ -32,12 +33,13 @@ export function createPhoneSpeech(): Speech {
         return "failed";
       }
     },
+    stopSpeech: () => void stop().catch(() => {}),
   };
 }
 
 async function findEnglishVoice(): Promise<Voice | null> {
   const voices = await new Promise<Voice[]>((resolve) => {
-    const timer = setTimeout(() => resolve([]), VOICE_LIST_TIMEOUT_MS);
+    const timer = setTimeout(() => resolve([]), ENGINE_TIMEOUT_MS);
     getAvailableVoicesAsync()
       .then(resolve, () => resolve([]))
       .finally(() => clearTimeout(timer));
@@ -55,7 +57,21 @@ function speakWithVoice(text: string, rate: number, voice: Voice): Promise<void>
   // error for an unknown voice identifier.
   const voiceOptions =
     Platform.OS === "android" ? { language: "en", voice: voice.identifier } : { language: "en-US" };
-  return new Promise((resolve, reject) => {
-    speak(text, { ...voiceOptions, rate, onDone: resolve, onStopped: resolve, onError: reject });
-  });
+  let startTimer: ReturnType<typeof setTimeout>;
+  const clearStartTimer = () => clearTimeout(startTimer);
+  return new Promise<void>((resolve, reject) => {
+    // An engine that has shut down calls none of the callbacks.
+    startTimer = setTimeout(
+      () => reject(new Error(`Speech did not start within ${ENGINE_TIMEOUT_MS} ms`)),
+      ENGINE_TIMEOUT_MS
+    );
+    speak(text, {
+      ...voiceOptions,
+      rate,
+      onStart: clearStartTimer,
+      onDone: resolve,
+      onStopped: resolve,
+      onError: reject,
+    });
+  }).finally(clearStartTimer);
 }

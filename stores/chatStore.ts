@@ -1,6 +1,6 @@
 import { createStore, type StoreApi } from "zustand/vanilla";
 
-import { MAX_HISTORY_TURN_COUNT, MAX_KNOWN_WORD_COUNT } from "@/api/chat";
+import { type ChatResponse, MAX_HISTORY_TURN_COUNT, MAX_KNOWN_WORD_COUNT } from "@/api/chat";
 import { appendChatMessages } from "@/database/chatMessages";
 import { createChatCounter, type Scene } from "@/domain/chat";
 import {
@@ -9,8 +9,8 @@ import {
   findUsedWords,
   listEnglish,
 } from "@/domain/conversation";
-import { toLocalDate } from "@/domain/localDate";
-import { requireApi } from "@/services/apiErrors";
+import { type LocalDate, toLocalDate } from "@/domain/localDate";
+import { requireApi } from "@/services/apiClient";
 import type { Services } from "@/services/services";
 
 import type { Runtime } from "./runtime";
@@ -34,12 +34,13 @@ export function createChatStore(scene: Scene, runtime: Runtime, services: Servic
   const { database, queryClient, settingsStore } = runtime;
   const { clock, createId } = services;
 
-  /** Resolves to null when the relay reports the daily limit. */
-  async function requestReply(text: string, conversation: Conversation): Promise<string | null> {
-    const { settings, updateSettings } = settingsStore.getState();
+  /** A response that could not be stored. Sending its text again reuses it and costs no message. */
+  let unsavedResponse: { text: string; localDate: LocalDate; response: ChatResponse } | null = null;
+
+  async function requestReply(text: string, conversation: Conversation) {
     const localDate = toLocalDate(clock.getNow());
     const response = await requireApi(services.api).sendChatMessage({
-      installId: settings.installId,
+      installId: settingsStore.getState().settings.installId,
       scene,
       text,
       knownWords: listEnglish(conversation.learnedWords).slice(0, MAX_KNOWN_WORD_COUNT),
@@ -49,10 +50,16 @@ export function createChatStore(scene: Scene, runtime: Runtime, services: Servic
       level: conversation.level,
       localDate,
     });
-    const { reply, remaining } = "limit" in response ? { reply: null, remaining: 0 } : response;
-    // A counter that cannot be stored must not cost the reply. The relay enforces the limit.
-    await updateSettings(createChatCounter(remaining, localDate)).catch(() => {});
-    return reply;
+    return { text, localDate, response };
+  }
+
+  /** A counter that cannot be stored must not cost the reply. The relay enforces the limit. */
+  function saveCounter(remainingCount: number, localDate: LocalDate) {
+    const counter = createChatCounter(remainingCount, localDate);
+    return settingsStore
+      .getState()
+      .updateSettings(counter)
+      .catch(() => {});
   }
 
   async function saveExchange(message: ConversationMessage, usedWordIds: string[], reply: string) {
@@ -92,15 +99,22 @@ export function createChatStore(scene: Scene, runtime: Runtime, services: Servic
         };
         set({ draft: "", pendingMessage: message, error: null });
         try {
-          const reply = await requestReply(text, conversation);
-          if (reply === null) {
+          if (unsavedResponse?.text !== text) {
+            unsavedResponse = await requestReply(text, conversation);
+          }
+          const { response, localDate } = unsavedResponse;
+          if ("limit" in response) {
+            unsavedResponse = null;
+            await saveCounter(0, localDate);
             restoreDraft(text, null);
             return null;
           }
           const usedWordIds = usedWords.map((word) => word.id);
-          await saveExchange(message, usedWordIds, reply);
+          await saveExchange(message, usedWordIds, response.reply);
+          unsavedResponse = null;
+          await saveCounter(response.remaining, localDate);
           set({ pendingMessage: null });
-          return reply;
+          return response.reply;
         } catch (error) {
           restoreDraft(text, error);
           return null;

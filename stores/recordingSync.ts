@@ -6,8 +6,8 @@ import {
   saveRecording,
 } from "@/database/recordings";
 import { getRecordingFileName, type Recording } from "@/domain/recording";
-import type { ApiClient } from "@/services/apiClient";
-import { isRecordingMissing, requireApi } from "@/services/apiErrors";
+import { type ApiClient, requireApi } from "@/services/apiClient";
+import { isRecordingMissing } from "@/services/apiErrors";
 import type { RecordingFiles } from "@/services/recordingFiles";
 import type { Services } from "@/services/services";
 
@@ -66,10 +66,10 @@ export async function deleteUnreferencedFiles(database: Database, files: Recordi
 }
 
 /** Stops at the first failed request, and leaves the rest of the queue for the next call. */
-export async function deletePendingUploads(database: Database, api: ApiClient): Promise<void> {
+export async function processPendingDeletions(database: Database, api: ApiClient): Promise<void> {
   for (const url of await database.read(listPendingDeletions)) {
-    const isGone = await api.deleteRecording(url).then(() => true, isRecordingMissing);
-    if (!isGone) {
+    const isDeleted = await api.deleteRecording(url).then(() => true, isRecordingMissing);
+    if (!isDeleted) {
       return;
     }
     await database.write((connection) => removePendingDeletion(connection, url));

@@ -24,7 +24,7 @@ export type SessionState = {
   /** Null until the queue has loaded. */
   session: Session | null;
   isRevealed: boolean;
-  /** The cause of the last failed load or write. The next success clears it. */
+  /** Why the session did not load, or why the last write failed. The next success clears it. */
   error: unknown;
   /** Starts the session. In a running session, replaces the cards after the current one. */
   loadQueue: (options: SessionOptions) => Promise<void>;
@@ -82,7 +82,10 @@ export function createSessionStore(
             error: null,
           });
         } catch (error) {
-          set({ error });
+          // A running session continues with the cards that it has.
+          if (get().session === null) {
+            set({ error });
+          }
         }
       },
 

@@ -29,6 +29,18 @@ export async function loadSettingsStore(
   const storedFields = parseValidFields(storedJson);
   let savedSettings: Settings = { ...defaults, ...storedFields };
 
+  let isStorageRead = storedJson !== undefined;
+
+  /** Reads again after a failed start, so that a write does not replace intact settings. */
+  async function requireStoredSettings() {
+    const json = await readJsonItem(storage, SETTINGS_STORAGE_KEY);
+    if (json === undefined) {
+      throw new Error(`Storage key ${SETTINGS_STORAGE_KEY} is unreadable`);
+    }
+    savedSettings = { ...defaults, ...parseValidFields(json) };
+    isStorageRead = true;
+  }
+
   const enqueue = pLimit(1);
   const pendingChanges: Partial<Settings>[] = [];
   const store = createStore<SettingsState>((set, get) => ({
@@ -38,22 +50,22 @@ export async function loadSettingsStore(
       set({ settings: { ...get().settings, ...changes } });
       return enqueue(async () => {
         try {
+          if (!isStorageRead) {
+            await requireStoredSettings();
+          }
           const nextSettings = { ...savedSettings, ...changes };
           await storage.setItem(SETTINGS_STORAGE_KEY, JSON.stringify(nextSettings));
           savedSettings = nextSettings;
-        } catch (error) {
-          // The updates that are queued behind this one stay applied.
-          set({ settings: Object.assign({}, savedSettings, ...pendingChanges.slice(1)) });
-          throw error;
         } finally {
+          // This reverts a failed update. The updates that are queued behind it stay applied.
           pendingChanges.shift();
+          set({ settings: Object.assign({}, savedSettings, ...pendingChanges) });
         }
       });
     },
   }));
 
-  // After a failed read, storing the defaults would overwrite settings that may be intact.
-  if (storedJson !== undefined && !storedFields.installId) {
+  if (isStorageRead && !storedFields.installId) {
     // A full disk must not prevent the start. The next successful update stores the id.
     await store
       .getState()

@@ -36,7 +36,7 @@ export function createTestServices() {
     recorder: createFakeRecorder(),
     recordingFiles: createFakeRecordingFiles(),
     reminder: createFakeReminder(),
-    speech: { speakText: jest.fn(async () => "spoken") },
+    speech: { speakText: jest.fn(async () => "spoken"), stopSpeech: jest.fn() },
     storage: createFakeStorage(),
     TimePicker: FakeTimePicker,
   };

@@ -1,5 +1,6 @@
 import { type MaterialTopTabBarProps, TopTabs } from "expo-router/js-top-tabs";
 import { useEffect, useState } from "react";
+import { KeyboardAvoidingView } from "react-native";
 
 import { TAB_NAMES, TabBar } from "@/components/tab-bar/TabBar";
 
@@ -14,15 +15,17 @@ export default function TabsLayout() {
   }, []);
 
   return (
-    <TopTabs
-      screenOptions={{ lazy: isLazy }}
-      tabBar={({ state, navigation }: MaterialTopTabBarProps) => (
-        <TabBar selectedIndex={state.index} onSelect={(name) => navigation.navigate(name)} />
-      )}
-    >
-      {TAB_NAMES.map((name) => (
-        <TopTabs.Screen key={name} name={name} />
-      ))}
-    </TopTabs>
+    <KeyboardAvoidingView behavior="padding" style={{ flex: 1 }}>
+      <TopTabs
+        screenOptions={{ lazy: isLazy }}
+        tabBar={({ state, navigation }: MaterialTopTabBarProps) => (
+          <TabBar selectedIndex={state.index} onSelect={(name) => navigation.navigate(name)} />
+        )}
+      >
+        {TAB_NAMES.map((name) => (
+          <TopTabs.Screen key={name} name={name} />
+        ))}
+      </TopTabs>
+    </KeyboardAvoidingView>
   );
 }

@@ -2,7 +2,7 @@ import { useTranslation } from "react-i18next";
 import { StyleSheet, View } from "react-native";
 
 import { AppText } from "@/components/app-text/AppText";
-import { CardBox, MAX_CARD_COUNT } from "@/components/card-box/CardBox";
+import { BOX_GAP, CardBox, getBoxWidth, MAX_CARD_COUNT } from "@/components/card-box/CardBox";
 import { SectionLabel } from "@/components/section-label/SectionLabel";
 import { Surface } from "@/components/surface/Surface";
 import { Touchable } from "@/components/touchable/Touchable";
@@ -13,8 +13,6 @@ import { useFormat } from "@/hooks/useFormat";
 import { useLayout } from "@/hooks/useLayout";
 import { useOpenWords } from "@/hooks/useOpenWords";
 
-const BOX_GAP = 10;
-const MAX_BOX_WIDTH = 72;
 /** A box looks full at this count, or at that of the fullest box if it is higher. */
 const MIN_FULL_WORD_COUNT = 25;
 
@@ -23,7 +21,7 @@ export function BoxesCard({ distribution }: { distribution: BoxDistribution }) {
   const { formatNumber, formatStatus } = useFormat();
   const { cardContentWidth } = useLayout();
   const openWords = useOpenWords();
-  const width = Math.min((cardContentWidth - 4 * BOX_GAP) / BOXES.length, MAX_BOX_WIDTH);
+  const width = getBoxWidth(cardContentWidth);
   const fullCount = Math.max(MIN_FULL_WORD_COUNT, ...BOXES.map((box) => distribution[box]));
   return (
     <Surface style={styles.card}>

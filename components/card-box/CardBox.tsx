@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import Svg, { Path, Rect } from "react-native-svg";
 
 import { AppText } from "@/components/app-text/AppText";
-import type { Box } from "@/domain/progress";
+import { type Box, BOXES } from "@/domain/progress";
 import { useColors } from "@/hooks/useColors";
 
 import { TRAY_PATH } from "./trayPath";
@@ -12,6 +12,14 @@ export const MAX_CARD_COUNT = 5;
 const VIEW_WIDTH = 56;
 const VIEW_HEIGHT = 64;
 const PLATE = { x: 18, y: 41, width: 20, height: 16 };
+
+const MAX_ROW_BOX_WIDTH = 72;
+export const BOX_GAP = 10;
+
+/** The width of each of five boxes in a row of `rowWidth`. */
+export function getBoxWidth(rowWidth: number): number {
+  return Math.min((rowWidth - (BOXES.length - 1) * BOX_GAP) / BOXES.length, MAX_ROW_BOX_WIDTH);
+}
 
 type CardBoxProps = { box: Box; cardCount: number; width: number };
 

@@ -3,6 +3,7 @@ import { View } from "react-native";
 
 import { AppText } from "@/components/app-text/AppText";
 import { LARGE_TEXT_FONT_SCALE, TEXT_STYLES } from "@/constants/typography";
+import { clamp } from "@/domain/clamp";
 import type { Word } from "@/domain/word";
 
 /** The width of an average semibold letter, as a share of the font size, with some margin. */
@@ -25,7 +26,7 @@ export function Headword({ word, variant, availableWidth, isCentered }: Headword
     ...word.english.split(" ").map((part) => part.length)
   );
   const fittingSize = availableWidth / (lineLength * LETTER_WIDTH_RATIO);
-  const fontSize = Math.max(Math.min(fittingSize, TEXT_STYLES[variant].fontSize), MIN_FONT_SIZE);
+  const fontSize = clamp(fittingSize, MIN_FONT_SIZE, TEXT_STYLES[variant].fontSize);
   return (
     <View>
       <AppText
@@ -33,7 +34,7 @@ export function Headword({ word, variant, availableWidth, isCentered }: Headword
         role="heading"
         accessibilityLanguage="en"
         isCentered={isCentered}
-        maxFontSizeMultiplier={Math.max(Math.min(fittingSize / fontSize, LARGE_TEXT_FONT_SCALE), 1)}
+        maxFontSizeMultiplier={clamp(fittingSize / fontSize, 1, LARGE_TEXT_FONT_SCALE)}
         style={{ fontSize, lineHeight: Math.round(fontSize * 1.25) }}
       >
         {word.english}

@@ -12,7 +12,6 @@ import { Screen } from "@/components/screen/Screen";
 import { ScrollContent } from "@/components/scroll-content/ScrollContent";
 import { Surface } from "@/components/surface/Surface";
 import { WordPrompt } from "@/components/word-prompt/WordPrompt";
-import { toLocalDate } from "@/domain/localDate";
 import type { Word } from "@/domain/word";
 import { useAiAvailability } from "@/hooks/useAiAvailability";
 import { useAudioCapture } from "@/hooks/useAudioCapture";
@@ -26,7 +25,7 @@ import { VoiceList } from "./VoiceList";
 
 export function RecordingView({ word }: { word: Word }) {
   const { t } = useTranslation();
-  const { formatDate } = useFormat();
+  const { formatInstant } = useFormat();
   const isAvailable = useAiAvailability() === "available";
   const savedQuery = useSavedRecording(word.id);
   const editor = useRecordingEditor(word.id);
@@ -46,7 +45,7 @@ export function RecordingView({ word }: { word: Word }) {
       return t("recording.unsaved");
     }
     if (savedQuery.data) {
-      const date = formatDate(toLocalDate(new Date(savedQuery.data.createdAt)), "day");
+      const date = formatInstant(savedQuery.data.createdAt, "day");
       return t("recording.savedOn", { date });
     }
     return null;

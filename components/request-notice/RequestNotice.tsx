@@ -29,7 +29,7 @@ export function RequestNotice({ error, failureMessage, onRetry }: RequestNoticeP
   return (
     <Notice
       tone="danger"
-      message={isDiskFull ? t("study.saveError.diskFull") : failureMessage}
+      message={isDiskFull ? t("errors.notSaved.diskFull") : failureMessage}
       action={onRetry && { label: t("common.retry"), onPress: onRetry }}
     />
   );

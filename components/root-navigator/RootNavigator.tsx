@@ -5,6 +5,7 @@ import { useColors } from "@/hooks/useColors";
 import { useIsOnboarded } from "@/hooks/useOnboarding";
 import { useRecordingCleanup } from "@/hooks/useRecordingCleanup";
 import { useReminderSync } from "@/hooks/useReminderSync";
+import { useReminderTaps } from "@/hooks/useReminderTaps";
 
 import { ChatStoresProvider } from "./ChatStoresProvider";
 
@@ -12,6 +13,7 @@ export function RootNavigator() {
   const colors = useColors();
   const isOnboardedQuery = useIsOnboarded();
   useReminderSync();
+  useReminderTaps(isOnboardedQuery.data === true);
   useRecordingCleanup();
 
   const theme = { ...DefaultTheme, colors: { ...DefaultTheme.colors, background: colors.canvas } };

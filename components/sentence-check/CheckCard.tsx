@@ -8,7 +8,6 @@ import { Pill, type PillProps } from "@/components/pill/Pill";
 import { SectionLabel } from "@/components/section-label/SectionLabel";
 import { SpeakerButton } from "@/components/speaker-button/SpeakerButton";
 import { Surface } from "@/components/surface/Surface";
-import { toLocalDate } from "@/domain/localDate";
 import { findSentenceChanges } from "@/domain/sentenceChanges";
 import type { SentenceCheck, Verdict } from "@/domain/sentenceCheck";
 import { useColors } from "@/hooks/useColors";
@@ -25,7 +24,7 @@ type CheckCardProps = Pick<ViewProps, "onLayout"> & { check: SentenceCheck };
 export function CheckCard({ check, onLayout }: CheckCardProps) {
   const { t } = useTranslation();
   const colors = useColors();
-  const { formatDate } = useFormat();
+  const { formatInstant } = useFormat();
   const { removedRanges, addedRanges } = findSentenceChanges(check);
   const isChanged = check.corrected !== check.sentence;
   return (
@@ -37,7 +36,7 @@ export function CheckCard({ check, onLayout }: CheckCardProps) {
           {...VERDICT_PILLS[check.verdict]}
         />
         <AppText variant="caption" color="textMuted">
-          {formatDate(toLocalDate(new Date(check.at)), "day")}
+          {formatInstant(check.at, "day")}
         </AppText>
       </View>
       {isChanged && (

@@ -4,6 +4,7 @@ import { StyleSheet, View } from "react-native";
 import { AppText } from "@/components/app-text/AppText";
 import { IconButton } from "@/components/icon-button/IconButton";
 import { PILL_RADIUS } from "@/constants/spacing";
+import { clamp } from "@/domain/clamp";
 import { useColors } from "@/hooks/useColors";
 import { useLayout } from "@/hooks/useLayout";
 
@@ -37,7 +38,7 @@ export function StepperRow({
   function changeValue(delta: number) {
     // Rounding removes the floating-point error of a 0.1 step.
     const nextValue = Number((value + delta).toFixed(1));
-    onChange(Math.min(Math.max(nextValue, range.min), range.max));
+    onChange(clamp(nextValue, range.min, range.max));
   }
 
   return (
@@ -47,17 +48,19 @@ export function StepperRow({
         <IconButton
           icon="remove"
           color="accent"
+          aria-valuetext={valueText}
           label={t("settings.decrease", { title })}
           disabled={value <= range.min}
           onPress={() => changeValue(-step)}
           onLongPress={() => changeValue(-largeStep)}
         />
-        <AppText font="semibold" isCentered aria-live="polite" style={styles.value}>
+        <AppText font="semibold" isCentered style={styles.value}>
           {valueText}
         </AppText>
         <IconButton
           icon="add"
           color="accent"
+          aria-valuetext={valueText}
           label={t("settings.increase", { title })}
           disabled={value >= range.max}
           onPress={() => changeValue(step)}

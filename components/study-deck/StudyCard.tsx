@@ -19,67 +19,92 @@ import { useCardMotion } from "./useCardMotion";
 
 type StudyCardProps = {
   card: Card;
-  isRevealed: boolean;
+  isRevealed?: boolean;
+  /** Renders the back, which stays hidden until `isRevealed`. */
+  hasBack?: boolean;
+  /** Renders the card invisibly, ahead of its turn. */
+  isUpcoming?: boolean;
   /** The answer that the card is leaving with. */
   exitLog?: ReviewLog;
   onReveal: () => void;
   onAnswer: (result: ReviewResult) => Promise<boolean>;
 };
 
-export function StudyCard({ card, isRevealed, exitLog, onReveal, onAnswer }: StudyCardProps) {
+export function StudyCard(props: StudyCardProps) {
+  const {
+    card,
+    isRevealed = false,
+    hasBack,
+    isUpcoming = false,
+    exitLog,
+    onReveal,
+    onAnswer,
+  } = props;
+  const isInert = isUpcoming || exitLog !== undefined;
   const { t } = useTranslation();
   const { cardContentWidth } = useLayout();
   const { gesture, offsetX, cardStyle, frontStyle, backStyle } = useCardMotion({
     isRevealed,
+    isInert,
     exitResult: exitLog?.result,
     onSwipe: onAnswer,
   });
 
   return (
-    <GestureDetector gesture={gesture}>
-      <Animated.View
-        aria-hidden={exitLog !== undefined}
-        style={[StyleSheet.absoluteFill, exitLog && styles.inert, cardStyle]}
-      >
-        <CardFace card={card} isHidden={isRevealed} style={frontStyle}>
-          <ScrollView contentContainerStyle={styles.frontScroll}>
-            {/* Screen readers reveal the card with the button below it. */}
-            <Pressable accessible={false} tabIndex={-1} onPress={onReveal} style={styles.front}>
-              <View style={styles.frontWord}>
-                <Headword
-                  word={card.word}
-                  variant="display"
-                  availableWidth={cardContentWidth}
-                  isCentered
-                />
-                <SpeakerButton
-                  text={card.word.english}
-                  background="canvas"
-                  size={60}
-                  style={styles.speaker}
-                />
-              </View>
-              <AppText variant="subhead" color="textMuted" isCentered>
-                {t("study.tapHint")}
-              </AppText>
-            </Pressable>
-          </ScrollView>
-        </CardFace>
-        {isRevealed && (
-          <CardFace card={card} boxAfter={exitLog?.boxAfter} style={backStyle}>
-            <ScrollView contentContainerStyle={styles.back}>
-              <WordContent word={card.word} />
+    <View
+      aria-hidden={isInert}
+      collapsable={false}
+      style={[StyleSheet.absoluteFill, isInert && styles.inert, isUpcoming && styles.upcoming]}
+    >
+      <GestureDetector gesture={gesture}>
+        <Animated.View style={[StyleSheet.absoluteFill, cardStyle]}>
+          <CardFace card={card} isHidden={isRevealed} style={frontStyle}>
+            <ScrollView contentContainerStyle={styles.frontScroll}>
+              {/* Screen readers reveal the card with the button below it. */}
+              <Pressable accessible={false} tabIndex={-1} onPress={onReveal} style={styles.front}>
+                <View style={styles.frontWord}>
+                  <Headword
+                    word={card.word}
+                    variant="display"
+                    availableWidth={cardContentWidth}
+                    isCentered
+                  />
+                  <SpeakerButton
+                    text={card.word.english}
+                    background="canvas"
+                    size={60}
+                    style={styles.speaker}
+                  />
+                </View>
+                <AppText variant="subhead" color="textMuted" isCentered>
+                  {t("study.tapHint")}
+                </AppText>
+              </Pressable>
             </ScrollView>
-            <SwipeLabel result="knew" offsetX={offsetX} />
-            <SwipeLabel result="forgot" offsetX={offsetX} />
           </CardFace>
-        )}
-      </Animated.View>
-    </GestureDetector>
+          {hasBack && (
+            <CardFace
+              card={card}
+              isHidden={!isRevealed}
+              boxAfter={exitLog?.boxAfter}
+              style={backStyle}
+            >
+              <ScrollView contentContainerStyle={styles.back}>
+                <WordContent word={card.word} />
+              </ScrollView>
+              <SwipeLabel result="knew" offsetX={offsetX} />
+              <SwipeLabel result="forgot" offsetX={offsetX} />
+            </CardFace>
+          )}
+        </Animated.View>
+      </GestureDetector>
+    </View>
   );
 }
 
 const styles = StyleSheet.create({
+  // Not `display: "none"`: the gesture needs a mounted native view to attach to.
+  upcoming: { opacity: 0 },
   inert: { pointerEvents: "none" },
   frontScroll: { flexGrow: 1 },
   front: { flexGrow: 1, gap: 12, padding: CARD_PADDING },

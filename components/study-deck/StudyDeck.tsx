@@ -1,5 +1,5 @@
 import { useEffect, useState } from "react";
-import { StyleSheet, View } from "react-native";
+import { AccessibilityInfo, StyleSheet, View } from "react-native";
 
 import { ANIMATION_DURATION_MS } from "@/constants/motion";
 import type { ReviewResult } from "@/domain/scheduler";
@@ -20,14 +20,30 @@ type StudyDeckProps = {
   onAnswer: (result: ReviewResult) => Promise<boolean>;
 };
 
-/** The current card, the edges of those behind it, and the answered card while it leaves. */
-export function StudyDeck({ session, ...cardProps }: StudyDeckProps) {
+/**
+ * The current card, the edges of those behind it, and the answered card while it leaves. Once that
+ * has left, the back of the current card and the front of the next one render out of sight, so
+ * that the following taps have little to render.
+ */
+export function StudyDeck({ session, isRevealed, onReveal, onAnswer }: StudyDeckProps) {
   const colors = useColors();
   const { horizontalPadding } = useLayout();
-  const exitingStep = useExitingStep(session.steps);
-  const [card] = session.queue;
-  const stepCount = session.steps.length;
-  const depths = [MAX_STACK_DEPTH, 1].filter((depth) => depth < session.queue.length);
+  const { steps, queue } = session;
+  const settledSteps = useSettledSteps(steps);
+  const isSettled = settledSteps === steps;
+  const lastStep = steps.at(-1);
+  const exitingStep = lastStep && settledSteps?.includes(lastStep) === false ? lastStep : null;
+  const [card, nextCard] = queue;
+  const handlers = { onReveal, onAnswer };
+  const spokenText = isRevealed ? card?.word.turkish : card?.word.english;
+  useEffect(() => {
+    // Each step replaces the focused button, so a screen reader would otherwise say nothing.
+    if (spokenText) {
+      AccessibilityInfo.announceForAccessibility(spokenText);
+    }
+  }, [spokenText]);
+
+  const depths = [MAX_STACK_DEPTH, 1].filter((depth) => depth < queue.length);
 
   return (
     <View style={[styles.deck, { marginHorizontal: horizontalPadding }]}>
@@ -45,16 +61,28 @@ export function StudyDeck({ session, ...cardProps }: StudyDeckProps) {
           ]}
         />
       ))}
-      {/* The answered card keeps its key, so it leaves from where the finger released it. */}
+      {/* A card's key is its index in the session, so it stays mounted from next to answered. */}
       {[
-        card && <StudyCard key={stepCount} card={card} {...cardProps} />,
+        nextCard && isSettled && (
+          <StudyCard key={steps.length + 1} card={nextCard} isUpcoming {...handlers} />
+        ),
+        card && (
+          <StudyCard
+            key={steps.length}
+            card={card}
+            isRevealed={isRevealed}
+            hasBack={isRevealed || isSettled}
+            {...handlers}
+          />
+        ),
         exitingStep && (
           <StudyCard
-            key={stepCount - 1}
-            {...cardProps}
+            key={steps.length - 1}
             card={exitingStep.card}
             isRevealed={exitingStep.outcome.log.result !== "setAside"}
+            hasBack
             exitLog={exitingStep.outcome.log}
+            {...handlers}
           />
         ),
       ]}
@@ -62,16 +90,14 @@ export function StudyDeck({ session, ...cardProps }: StudyDeckProps) {
   );
 }
 
-/** Returns the newest step for the length of the exit animation, and null after an undo. */
-function useExitingStep(steps: SessionStep[]): SessionStep | null {
-  const [settledSteps, setSettledSteps] = useState(steps);
+/** Follows `steps` with the delay of one animation. Null until the first delay has passed. */
+function useSettledSteps(steps: SessionStep[]): SessionStep[] | null {
+  const [settledSteps, setSettledSteps] = useState<SessionStep[] | null>(null);
   useEffect(() => {
     const timer = setTimeout(() => setSettledSteps(steps), ANIMATION_DURATION_MS);
     return () => clearTimeout(timer);
   }, [steps]);
-
-  const lastStep = steps.at(-1);
-  return lastStep && !settledSteps.includes(lastStep) ? lastStep : null;
+  return settledSteps;
 }
 
 const styles = StyleSheet.create({

@@ -19,6 +19,7 @@ const TIMING = { duration: ANIMATION_DURATION_MS };
 
 type CardMotionOptions = {
   isRevealed: boolean;
+  isInert: boolean;
   exitResult: AnswerResult | undefined;
   /** Resolves to false when the answer was not recorded, which returns the card. */
   onSwipe: (result: ReviewResult) => Promise<boolean>;
@@ -34,7 +35,7 @@ function getFaceStyle(degrees: number) {
 }
 
 /** The flip, the swipe and the exit of one card. All of them run on the UI thread. */
-export function useCardMotion({ isRevealed, exitResult, onSwipe }: CardMotionOptions) {
+export function useCardMotion({ isRevealed, isInert, exitResult, onSwipe }: CardMotionOptions) {
   const { width } = useWindowDimensions();
   const flipDegrees = useSharedValue(0);
   const offsetX = useSharedValue(0);
@@ -56,8 +57,8 @@ export function useCardMotion({ isRevealed, exitResult, onSwipe }: CardMotionOpt
   }
 
   const gesture = Gesture.Pan()
-    .withTestId(exitResult ? "exitingCardSwipe" : "cardSwipe")
-    .enabled(isRevealed && !exitResult)
+    .withTestId(isInert ? "inertCard" : "cardSwipe")
+    .enabled(isRevealed && !isInert)
     .activeOffsetX([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .failOffsetY([-ACTIVATION_DISTANCE, ACTIVATION_DISTANCE])
     .onUpdate((event) => offsetX.set(event.translationX))

@@ -16,7 +16,7 @@ import { DoneMessage } from "./DoneMessage";
 export function TodayCard({ overview }: { overview: HomeOverview }) {
   const { t } = useTranslation();
   const colors = useColors();
-  const { formatDate, formatNumber, toCapitals } = useFormat();
+  const { formatDate, formatNumber, toUpperCase } = useFormat();
   const { today, dueCount, newCount, nextDue, hasWordSource, hasNewWords } = overview;
   const hasCards = dueCount + newCount > 0;
   const isEmpty = !hasCards && !nextDue;
@@ -24,7 +24,7 @@ export function TodayCard({ overview }: { overview: HomeOverview }) {
   return (
     <Surface>
       <SectionLabel>
-        {t("home.today", { date: toCapitals(formatDate(today, "weekdayAndDay")) })}
+        {t("home.today", { date: toUpperCase(formatDate(today, "weekdayAndDay")) })}
       </SectionLabel>
       {hasCards || !hasWordSource ? (
         <View style={styles.figures}>

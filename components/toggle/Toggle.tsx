@@ -8,7 +8,8 @@ export function Toggle({ label, value, onChange }: ToggleProps) {
   const colors = useColors();
   return (
     <Switch
-      aria-label={label}
+      // Switch does not map `aria-label` on a phone.
+      accessibilityLabel={label}
       value={value}
       onValueChange={onChange}
       hitSlop={12}

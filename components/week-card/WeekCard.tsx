@@ -80,11 +80,11 @@ export function WeekCard({ week, today }: { week: WeekSummary; today: LocalDate 
 
 function DayDetail({ day }: { day: DayActivity }) {
   const { t } = useTranslation();
-  const { formatDate, formatNumber, formatPercent, toCapitals } = useFormat();
+  const { formatDate, formatNumber, formatPercent, toUpperCase } = useFormat();
   const figureProps = { valueVariant: "heading", captionVariant: "caption" } as const;
   return (
     <View aria-live="polite" style={styles.detail}>
-      <SectionLabel>{toCapitals(formatDate(day.date, "weekdayAndDay"))}</SectionLabel>
+      <SectionLabel>{toUpperCase(formatDate(day.date, "weekdayAndDay"))}</SectionLabel>
       <View style={styles.figures}>
         <Figure
           value={formatNumber(day.reviews)}

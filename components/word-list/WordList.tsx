@@ -35,9 +35,9 @@ export function WordList({ items }: { items: WordListItem[] }) {
   const lastId = result.words.at(-1)?.id;
   return (
     <View style={[styles.fill, { marginHorizontal: horizontalPadding }]}>
-      <SectionLabel aria-live="polite" style={styles.count}>
-        {t("words.count", { count: result.words.length })}
-      </SectionLabel>
+      <View aria-live="polite" style={styles.count}>
+        <SectionLabel>{t("words.count", { count: result.words.length })}</SectionLabel>
+      </View>
       <LegendList
         ref={listRef}
         data={result.words}
@@ -45,6 +45,7 @@ export function WordList({ items }: { items: WordListItem[] }) {
         renderItem={({ item }) => <WordRow item={item} isLast={item.id === lastId} />}
         extraData={lastId}
         estimatedItemSize={ESTIMATED_ROW_HEIGHT}
+        drawDistance={2 * ESTIMATED_ROW_HEIGHT}
         recycleItems
         maintainVisibleContentPosition={false}
         renderScrollComponent={(props) => (

@@ -5,6 +5,7 @@ import { AppText } from "@/components/app-text/AppText";
 import { Icon, type IconName } from "@/components/icon/Icon";
 import type { ColorName } from "@/constants/colors";
 import type { AnswerResult, ReviewLog } from "@/domain/answer";
+import { HISTORY_ENTRY_COUNT } from "@/hooks/useCard";
 import { useColors } from "@/hooks/useColors";
 import { useFormat } from "@/hooks/useFormat";
 
@@ -39,6 +40,11 @@ export function ReviewHistory({ logs }: { logs: ReviewLog[] }) {
           </View>
         );
       })}
+      {logs.length === HISTORY_ENTRY_COUNT && (
+        <AppText variant="caption" color="textMuted">
+          {t("word.historyLimit", { count: logs.length })}
+        </AppText>
+      )}
     </View>
   );
 }

@@ -6,6 +6,7 @@ import { AppText } from "@/components/app-text/AppText";
 import { BoxIndicator } from "@/components/box-indicator/BoxIndicator";
 import { Icon } from "@/components/icon/Icon";
 import { ListSurface } from "@/components/list-surface/ListSurface";
+import { QueryView } from "@/components/query-view/QueryView";
 import { Touchable } from "@/components/touchable/Touchable";
 import { countDaysBetween } from "@/domain/localDate";
 import type { Progress } from "@/domain/progress";
@@ -23,7 +24,8 @@ export function WordProgress({ progress }: { progress: Progress }) {
   const { t } = useTranslation();
   const { formatDate, formatRelativeDay, formatStatus } = useFormat();
   const today = useToday();
-  const logs = useReviewHistory(progress.wordId).data ?? [];
+  const historyQuery = useReviewHistory(progress.wordId);
+  const logs = historyQuery.data ?? [];
   const [isExpanded, setIsExpanded] = useState(false);
 
   function describeSchedule(): string {
@@ -55,7 +57,7 @@ export function WordProgress({ progress }: { progress: Progress }) {
           {describeSchedule()}
         </AppText>
       </View>
-      {logs.length > 0 && (
+      {(progress.reviews > 0 || logs.length > 0) && (
         <Touchable
           label={`${t("word.history")}: ${countsText}`}
           aria-expanded={isExpanded}
@@ -76,7 +78,9 @@ export function WordProgress({ progress }: { progress: Progress }) {
           </View>
         </Touchable>
       )}
-      {isExpanded && <ReviewHistory logs={logs} />}
+      {isExpanded && (
+        <QueryView query={historyQuery}>{(entries) => <ReviewHistory logs={entries} />}</QueryView>
+      )}
     </ListSurface>
   );
 }

@@ -1,6 +1,7 @@
 import type { Speech } from "@/services/speech";
 
 export const browserSpeech: Speech = {
+  stopSpeech: () => speechSynthesis.cancel(),
   speakText(text, rate) {
     speechSynthesis.cancel();
     return new Promise((resolve) => {

@@ -67,3 +67,10 @@ test("finds a word between any two texts", () => {
     })
   );
 });
+
+test.each([
+  ["Many people came.", "person"],
+  ["We walked further.", "far"],
+])("%j contains %j, although WordNet lists that form as its own word", (sentence, english) => {
+  expect(containsWord(sentence, english)).toBe(true);
+});

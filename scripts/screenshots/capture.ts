@@ -20,6 +20,7 @@ const OUTPUT_DIRECTORY = path.join(ROOT_DIRECTORY, "screenshots");
 const PARALLEL_PAGE_COUNT = 3;
 /** Longer than every animation and than the delay before an answer is accepted. */
 const SETTLE_DELAY_MS = 400;
+const LARGE_DATA_DELAY_MS = 8000;
 const LARGE_FONT_SCALE = 2;
 
 const REGULAR_PHONE = { width: 390, height: 844, insets: { top: 47, bottom: 34 } };
@@ -83,6 +84,8 @@ async function captureShot(browser: Browser, baseURL: string, shot: Shot, langua
     await page.goto(createPreviewUrl(shot.route, { scenario: "demo", ...shot.options }));
     await page.getByRole("button").first().waitFor({ timeout: 120_000 });
     await page.waitForTimeout(SETTLE_DELAY_MS);
+    // A screen is blank until its query answers, which is slow in a browser at 16,500 words.
+    await page.waitForTimeout(shot.options?.scenario === "fiveDigits" ? LARGE_DATA_DELAY_MS : 0);
     await shot.prepare?.(shotContext);
     for (const phone of [REGULAR_PHONE, SMALL_PHONE]) {
       await emulatePhone(phone);

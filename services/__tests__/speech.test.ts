@@ -110,3 +110,24 @@ test.each([
 
   expect(await createSpeech([AMERICAN_VOICE]).speakText("island", 1)).toBe(expected);
 });
+
+test("speech that never starts fails after a timeout", async () => {
+  speak.mockImplementation(() => {});
+
+  const result = createSpeech([AMERICAN_VOICE]).speakText("island", 1);
+  await jest.advanceTimersByTimeAsync(5000);
+
+  expect(await result).toBe("failed");
+});
+
+test("speech that has started may last longer than the timeout", async () => {
+  speak.mockImplementation((_text, { onStart, onDone }) => {
+    onStart();
+    setTimeout(() => onDone(), 20_000);
+  });
+
+  const result = createSpeech([AMERICAN_VOICE]).speakText("island", 1);
+  await jest.advanceTimersByTimeAsync(20_000);
+
+  expect(await result).toBe("spoken");
+});

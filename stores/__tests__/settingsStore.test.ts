@@ -59,6 +59,16 @@ test("a start that cannot read the settings does not overwrite them", async () =
   expect((await loadSettings(storage)).newPerDay).toBe(25);
 });
 
+test("an update after a failed read keeps the stored settings", async () => {
+  const storage = createStorage('{"newPerDay": 25}');
+  jest.spyOn(storage, "getItem").mockRejectedValueOnce(new Error("database is locked"));
+  const store = await loadSettingsStore(storage, randomUUID);
+
+  await store.getState().updateSettings({ language: "tr" });
+
+  expect(await loadSettings(storage)).toMatchObject({ newPerDay: 25, language: "tr" });
+});
+
 test("a failed update is reverted, and an overlapping one is kept", async () => {
   const storage = createFakeStorage();
   const store = await loadSettingsStore(storage, randomUUID);

@@ -12,8 +12,8 @@ import { createFakeClock } from "@/test/fakes/fakeClock";
 import { installFakeNotifications } from "@/test/fakes/fakeNotifications";
 import { createFakeStorage } from "@/test/fakes/fakeStorage";
 
+import { syncReminder } from "../reminderSync";
 import { loadSettingsStore } from "../settingsStore";
-import { syncReminder } from "../syncReminder";
 
 jest.mock("expo-notifications", () => ({ __esModule: true }));
 

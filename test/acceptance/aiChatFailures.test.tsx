@@ -100,6 +100,18 @@ test("a full disk is named, and the text is kept", async () => {
   expect(screen.getByLabelText(CHAT_INPUT_LABEL)).toHaveDisplayValue(MESSAGE);
 });
 
+test("a retry after a full disk stores the first reply and costs one message in total", async () => {
+  const services = await openCafe();
+  failStatements(services.connection, /INSERT INTO chat/, "database or disk is full");
+  await sendMessage(MESSAGE);
+  services.connection.onStatement = null;
+
+  await pressControl("Retry");
+
+  expect(services.fakeApi.requests).toHaveLength(1);
+  expect(screen.getByText("9/10 left")).toBeOnTheScreen();
+});
+
 test("going offline disables Send", async () => {
   const services = await openCafe();
   await enterText(CHAT_INPUT_LABEL, MESSAGE);

@@ -224,16 +224,23 @@ describe("a bad file", () => {
 });
 
 describe("reset", () => {
-  test("says what stays, and changes nothing when it is cancelled", async () => {
+  test("says what stays", async () => {
     const services = await openSettings(createActiveLearner);
-    const before = getStoredData(services);
-    services.dialogs.requestConfirmation.mockResolvedValue(false);
 
     await pressControl("Reset all progress");
 
     expect(services.dialogs.requestConfirmation.mock.lastCall[0].message).toContain(
       "Your own words, active packs, chats and settings stay."
     );
+  });
+
+  test("changes nothing when it is cancelled", async () => {
+    const services = await openSettings(createActiveLearner);
+    const before = getStoredData(services);
+    services.dialogs.requestConfirmation.mockResolvedValue(false);
+
+    await pressControl("Reset all progress");
+
     expect(getStoredData(services)).toEqual(before);
   });
 

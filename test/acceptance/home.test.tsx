@@ -98,14 +98,21 @@ describe("the streak", () => {
     expect(listLabels(/day: /)).toHaveLength(7);
   });
 
-  test("announces a freeze after one missed day, and opening the app writes nothing", async () => {
+  test("announces a freeze after one missed day", async () => {
     const learner = await createLearnerWithStreak({ freezes: 1, lastStudyDate: "2027-01-09" });
-    const initialRows = dumpDatabase(learner.connection);
 
     await renderApp(learner.services);
 
     expect(screen.getByText("8-day streak")).toBeOnTheScreen();
     expect(screen.getByText(/a freeze will save your streak/)).toBeOnTheScreen();
+  });
+
+  test("is not written by opening the app after a missed day", async () => {
+    const learner = await createLearnerWithStreak({ freezes: 1, lastStudyDate: "2027-01-09" });
+    const initialRows = dumpDatabase(learner.connection);
+
+    await renderApp(learner.services);
+
     expect(dumpDatabase(learner.connection)).toEqual(initialRows);
   });
 

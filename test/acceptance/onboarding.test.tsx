@@ -49,7 +49,7 @@ test("without a reminder, no permission is requested", async () => {
 
 test("choosing a time requests the permission and schedules the reminder", async () => {
   await chooseLevels("A1");
-  await pressControl("At about, 20:00");
+  await pressControl("Time, 20:00");
   await enterText("Time picker", "07:30");
 
   await pressControl("Remind me");

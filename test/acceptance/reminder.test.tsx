@@ -1,4 +1,5 @@
-import { fireEvent, screen } from "@testing-library/react-native";
+import { screen } from "@testing-library/react-native";
+import { router } from "expo-router";
 
 import { createPhoneReminder } from "@/services/reminder";
 
@@ -14,6 +15,7 @@ import {
   pressControl,
   renderApp,
   runEvent,
+  setSwitch,
 } from "../renderApp";
 
 jest.mock("expo-notifications", () => ({ __esModule: true }));
@@ -34,8 +36,8 @@ function createPhone(testServices) {
   };
 }
 
-async function createPhoneWithReminder() {
-  const settings = { reminderOn: true, reminderTime: "20:00" };
+async function createPhoneWithReminder(otherSettings = {}) {
+  const settings = { reminderOn: true, reminderTime: "20:00", ...otherSettings };
   const phone = createPhone((await createLearner({ levels: ["A1"], settings })).services);
   phone.notifications.setPermission("granted");
   return phone;
@@ -54,12 +56,8 @@ async function openSettingsWithoutReminder(promptAnswer) {
   return phone;
 }
 
-function setToggle(isOn) {
-  return runEvent(() => fireEvent(screen.getByLabelText(TOGGLE), "valueChange", isOn));
-}
-
 async function changeTime(time) {
-  await pressControl(/^At about/);
+  await pressControl(/^Time,/);
   await enterText("Time picker", time);
 }
 
@@ -67,7 +65,7 @@ describe("delivery", () => {
   test("check 12: exactly one notification arrives at 20:00 on a day without study", async () => {
     const { notifications, advanceClockTo } = await openSettingsWithoutReminder("granted");
 
-    await setToggle(true);
+    await setSwitch(TOGGLE, true);
     advanceClockTo("2027-01-11T23:59");
 
     expect(notifications.listDeliveryTimes()).toEqual(["2027-01-11T20:00"]);
@@ -133,8 +131,8 @@ describe("delivery", () => {
     const { notifications, advanceClockTo, returnToApp } = await openAppWithReminder("/settings");
     await returnToApp("2027-01-11T20:10");
 
-    await setToggle(false);
-    await setToggle(true);
+    await setSwitch(TOGGLE, false);
+    await setSwitch(TOGGLE, true);
     await changeTime("21:00");
     advanceClockTo("2027-01-12T23:59");
 
@@ -144,7 +142,7 @@ describe("delivery", () => {
   test("no notification arrives after the reminder is turned off", async () => {
     const { notifications, advanceClockTo } = await openAppWithReminder("/settings");
 
-    await setToggle(false);
+    await setSwitch(TOGGLE, false);
     advanceClockTo("2027-01-13T23:59");
 
     expect(notifications.listDeliveryTimes()).toEqual([]);
@@ -161,7 +159,7 @@ describe("permission", () => {
   test("a denial reverts the toggle and links to system settings", async () => {
     const { services } = await openSettingsWithoutReminder("denied");
 
-    await setToggle(true);
+    await setSwitch(TOGGLE, true);
     await pressControl("Open system settings");
 
     expect(isSwitchOn(TOGGLE)).toBe(false);
@@ -182,7 +180,7 @@ describe("permission", () => {
 
   test("the note disappears once notifications are allowed in system settings", async () => {
     const { notifications, returnToApp } = await openSettingsWithoutReminder("denied");
-    await setToggle(true);
+    await setSwitch(TOGGLE, true);
 
     notifications.setPermission("granted");
     await returnToApp("2027-01-11T09:05");
@@ -232,6 +230,29 @@ describe("tapping the notification", () => {
     await flushUpdates();
 
     expect(screen.getByRole("button", { name: "Show meaning" })).toBeOnTheScreen();
+  });
+
+  test("leaves Home below Study on a cold start", async () => {
+    const { services, notifications } = await createPhoneWithReminder();
+    notifications.tapNotification();
+
+    await renderApp(services);
+
+    expect(screen.getByRole("button", { name: "Show meaning" })).toBeOnTheScreen();
+    expect(router.canGoBack()).toBe(true);
+  });
+
+  test("replaces the summary that was left open the day before", async () => {
+    const { services, notifications, returnToApp } = await createPhoneWithReminder({
+      newPerDay: 1,
+    });
+    await renderApp(services, "/study");
+    await answerCard(services, "Knew it");
+
+    await returnToApp("2027-01-12T20:01");
+    await runEvent(notifications.tapNotification);
+
+    expect(screen.getByText("1 / 2")).toBeOnTheScreen();
   });
 
   test("does not open Study again on the next start", async () => {

@@ -1,4 +1,5 @@
 import { screen } from "@testing-library/react-native";
+import { AccessibilityInfo } from "react-native";
 import { State } from "react-native-gesture-handler";
 import { fireGestureHandler, getByGestureTestId } from "react-native-gesture-handler/jest-utils";
 
@@ -110,12 +111,37 @@ test("each kind of answer plays its haptic feedback", async () => {
   ]);
 });
 
-test("the speaker says the word at the chosen speed, and does not reveal the card", async () => {
+test("the speaker says the word at the chosen speed", async () => {
   const { services } = await renderStudy({ speechRate: 0.75 });
 
   await pressControl("Listen: go");
 
   expect(services.speech.speakText).toHaveBeenCalledWith("go", 0.75);
+});
+
+test("speech stops when its screen closes", async () => {
+  const { services } = await renderStudy();
+  services.speech.speakText.mockReturnValue(new Promise(() => {}));
+  await pressControl("Listen: go");
+
+  await pressControl("End the session");
+
+  expect(services.speech.stopSpeech).toHaveBeenCalledTimes(1);
+});
+
+test("a screen reader hears the meaning on reveal", async () => {
+  await renderStudy();
+
+  await pressControl("Show meaning");
+
+  expect(AccessibilityInfo.announceForAccessibility).toHaveBeenLastCalledWith("gitmek");
+});
+
+test("the speaker does not reveal the card", async () => {
+  await renderStudy();
+
+  await pressControl("Listen: go");
+
   expect(screen.queryByText("gitmek")).toBeNull();
 });
 

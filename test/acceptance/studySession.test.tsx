@@ -8,6 +8,7 @@ import { dumpDatabase } from "../nodeConnection";
 import { answerCard, pressControl, renderApp, runEvent } from "../renderApp";
 import { renderStudy } from "../renderStudy";
 import { getHeadword, listLabels } from "../screenQueries";
+import { recordStatements } from "../statements";
 
 test("the progress bar follows the answers", async () => {
   const { services } = await renderStudy({ newPerDay: 4 });
@@ -17,7 +18,7 @@ test("the progress bar follows the answers", async () => {
   expect(screen.getByRole("progressbar")).toHaveAccessibilityValue({ now: 25 });
 });
 
-test("the summary counts each word by its first answer, and Done returns to Home", async () => {
+test("the summary counts each word by its first answer", async () => {
   const { services } = await renderStudy({ newPerDay: 3 });
 
   for (const answer of ["Knew it", "Didn't know", "Knew it", "Knew it"]) {
@@ -25,9 +26,27 @@ test("the summary counts each word by its first answer, and Done returns to Home
   }
   expect(listLabels(/^\d+ \w+$/)).toEqual(["3 reviewed", "2 correct", "1 forgotten"]);
   expect(screen.getByText("3 due tomorrow")).toBeOnTheScreen();
+});
+
+test("Done on the summary returns to Home", async () => {
+  const { services } = await renderStudy({ newPerDay: 1 });
+  await answerCard(services, "Knew it");
 
   await pressControl("Done");
+
   expect(screen.getByText("Done for today")).toBeOnTheScreen();
+});
+
+test("an answer does not reload the screen below Study", async () => {
+  const { services, connection } = await createLearner({ levels: ["A1"] });
+  await renderApp(services);
+  await pressControl("Study");
+  const statements = recordStatements(connection);
+
+  await answerCard(services, "Knew it");
+
+  expect(statements).toContain("COMMIT");
+  expect(statements.filter((source) => source.includes("GROUP BY"))).toEqual([]);
 });
 
 test("Study says so when nothing is due or new", async () => {

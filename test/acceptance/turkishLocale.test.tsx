@@ -13,10 +13,15 @@ async function createTurkishLearner() {
   return learner;
 }
 
-test("Home has Turkish dates and capitals, and one noun form after every number", async () => {
+test("Home has Turkish dates and capitals", async () => {
   await renderApp((await createTurkishLearner()).services);
 
   expect(screen.getByText("BUGÜN · 11 OCAK PAZARTESİ")).toBeOnTheScreen();
+});
+
+test("a Turkish noun has one form after every number", async () => {
+  await renderApp((await createTurkishLearner()).services);
+
   expect(screen.getByLabelText("1 tekrar bekliyor")).toBeOnTheScreen();
   expect(screen.getByLabelText("10 yeni kelime")).toBeOnTheScreen();
 });
@@ -26,7 +31,7 @@ test("Study previews an answer in Turkish", async () => {
 
   await pressControl("Anlamını göster");
 
-  expect(screen.getByText("Kutu 3 · 3 gün sonra")).toBeOnTheScreen();
+  expect(screen.getByText("3. kutu · 3 gün sonra")).toBeOnTheScreen();
 });
 
 test("Stats has Turkish number and percent formats", async () => {

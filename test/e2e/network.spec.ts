@@ -23,6 +23,7 @@ test("the offline features make no network request", async ({ page, baseURL }) =
   await page.getByRole("switch", { name: /^A1/ }).click();
   await tapButton(page, "Back");
   await tapButton(page, "Settings");
+  await page.getByRole("switch", { name: "Daily reminder" }).click();
   await Promise.all([page.waitForEvent("download"), tapButton(page, "Export a backup")]);
 
   // The preview's own origin serves the bundle and the fonts, which a phone has installed.

@@ -28,9 +28,7 @@ export function syncReminder(
 
     const today = toLocalDate(clock.getNow());
     const { studied } = await database.read((connection) => getDayActivity(connection, today));
-    await reminder.schedule(settings.reminderTime);
-    if (studied) {
-      await reminder.cancelToday();
-    }
+    const time = settings.reminderTime;
+    await (studied ? reminder.cancelToday(time) : reminder.schedule(time));
   });
 }
