@@ -46,12 +46,14 @@ export async function loadHomeOverview(
 
 export async function loadStatsOverview(connection: SqlConnection, today: LocalDate) {
   const calendarDays = await listRecentDayActivities(connection, today, countCalendarDays(today));
+  const dueCounts = await listDueCounts(connection);
   return {
     today,
     calendarDays,
     week: summarizeWeek(calendarDays),
     wordCounts: await listWordCounts(connection),
-    forecast: getForecast(await listDueCounts(connection), today),
+    dueCount: countDueBy(dueCounts, today),
+    forecast: getForecast(dueCounts, today),
     mostForgotten: await listMostForgottenCards(connection),
     longestStreak: (await getStreak(connection)).longest,
   };

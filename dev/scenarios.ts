@@ -34,7 +34,7 @@ const DEMO_HISTORY = {
   firstDaysAgo: 60,
   lastDaysAgo: 1,
   missedDaysAgo: [3, 26, 27, 41],
-  newPerDay: 5,
+  newPerDay: 7,
 };
 const DEMO: Scenario = { levels: ["B1", "B2"], history: DEMO_HISTORY, ownWord: DEMO_WORD };
 
@@ -47,11 +47,11 @@ const SCENARIOS = {
   doneToday: {
     ...DEMO,
     ownWord: undefined,
-    history: { ...DEMO_HISTORY, lastDaysAgo: 0, newPerDay: 11 },
+    history: { ...DEMO_HISTORY, firstDaysAgo: 24, lastDaysAgo: 0, newPerDay: 14 },
   },
   freezePending: { ...DEMO, history: { ...DEMO_HISTORY, lastDaysAgo: 2, missedDaysAgo: [] } },
   streakLost: { ...DEMO, history: { ...DEMO_HISTORY, lastDaysAgo: 5 } },
-  allStarted: { levels: ["C2"], history: { ...DEMO_HISTORY, firstDaysAgo: 20 } },
+  allStarted: { levels: ["C2"], history: { ...DEMO_HISTORY, firstDaysAgo: 20, newPerDay: 10 } },
   overdue: {
     levels: ["B2", "C1"],
     history: { firstDaysAgo: 190, lastDaysAgo: 150, newPerDay: 13 },

@@ -40,7 +40,7 @@ export async function simulateLearner(connection: SqlConnection, plan: LearnerPl
   const random = createSeededRandom(plan.seed);
   // Most words are easy, and a few are forgotten again and again.
   const forgetProbabilities = new Map(
-    plan.wordIds.map((id) => [id, 0.05 + 0.3 * random.getRatio() ** 6])
+    plan.wordIds.map((id) => [id, 0.1 + 0.3 * random.getRatio() ** 6])
   );
   const progressByWordId = new Map<string, Progress>();
   const activities: DayActivity[] = [];

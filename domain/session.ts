@@ -26,6 +26,8 @@ export type SessionTotals = {
   correctCount: number;
   setAsideCount: number;
   forgottenWords: Word[];
+  hasUsedFreeze: boolean;
+  hasEarnedFreeze: boolean;
 };
 
 export function advanceSession(session: Session, step: SessionStep): Session {
@@ -77,10 +79,15 @@ export function summarizeSession(session: Session): SessionTotals {
       wordsByResult[outcome.log.result].push(card.word);
     }
   }
+  const outcomes = session.steps.map((step) => step.outcome);
   return {
     reviewedCount: wordsByResult.knew.length + wordsByResult.forgot.length,
     correctCount: wordsByResult.knew.length,
     setAsideCount: wordsByResult.setAside.length,
     forgottenWords: wordsByResult.forgot,
+    hasUsedFreeze: outcomes.some((outcome) => outcome.frozenActivity !== null),
+    hasEarnedFreeze: outcomes.some(
+      ({ before, after }) => after.streak.freezes > before.streak.freezes
+    ),
   };
 }

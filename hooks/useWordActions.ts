@@ -21,6 +21,16 @@ export function useWordActions({ word, progress }: Card) {
   }
 
   async function resetWord() {
+    const isConfirmed =
+      progress.box === 1 ||
+      (await requestConfirmation({
+        title: t("word.resetTitle", { english: word.english }),
+        message: t("word.resetMessage"),
+        confirmLabel: t("word.reset"),
+      }));
+    if (!isConfirmed) {
+      return;
+    }
     await writeDatabase((connection) =>
       updateProgress(connection, word.id, (stored) => resetToFirstBox(stored, today))
     );

@@ -9,6 +9,7 @@ import { listActiveWordsByEnglish } from "@/database/words";
 import type { Word } from "@/domain/word";
 import { toWordFormValues, wordFormSchema, type WordFormValues } from "@/domain/wordForm";
 import { normalizeInput, type WordInput } from "@/domain/wordInput";
+import { EMPTY_WORD_FILTER } from "@/domain/wordList";
 
 import { goBack } from "./goBack";
 import { useDatabaseQuery } from "./useDatabaseQuery";
@@ -20,7 +21,7 @@ export type WordFormApi = UseFormReturn<WordFormValues, unknown, WordInput>;
 /** Edits `initialWord` if it has an id, and adds a word otherwise. */
 export function useWordForm(initialWord: Partial<Word>) {
   const services = useServices();
-  const { database } = useRuntime();
+  const { database, wordFilterStore } = useRuntime();
   const { showSaveError } = useDialogs();
   // One id for the life of the form makes a repeated save an update.
   const [wordId] = useState(() => initialWord.id ?? services.createId());
@@ -48,6 +49,10 @@ export function useWordForm(initialWord: Partial<Word>) {
       if (result === "duplicate") {
         form.setError("english", { message: "duplicate" }, { shouldFocus: true });
       } else {
+        if (!initialWord.id) {
+          // The current filter could hide the new word, or a long list could bury it.
+          wordFilterStore.setState({ ...EMPTY_WORD_FILTER, isOwnOnly: true });
+        }
         setIsSaved(true);
       }
     } catch (error) {

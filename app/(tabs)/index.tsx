@@ -22,6 +22,16 @@ export default function HomeScreen() {
           <TodayCard overview={overview} />
           <StreakCard streak={overview.streak} week={overview.week} today={overview.today} />
           <BoxesCard distribution={getBoxDistribution(overview.wordCounts)} />
+          {overview.activePacks.length === 0 && overview.hasNewWords && (
+            <ListSurface>
+              <ListRow
+                icon="packs"
+                title={t("home.noActivePack")}
+                trailing={<Icon name="chevronRight" size={20} />}
+                onPress={() => router.navigate("/packs")}
+              />
+            </ListSurface>
+          )}
           {overview.activePacks.length > 0 && (
             <ListSurface>
               {overview.activePacks.map(({ level, doneCount, wordCount }) => (

@@ -37,7 +37,7 @@ function Stats({ overview }: { overview: StatsOverview }) {
       <DistributionCard wordCounts={wordCounts} />
       <WeekCard week={overview.week} today={overview.today} />
       <MostForgottenCard cards={overview.mostForgotten} />
-      <ForecastCard forecast={overview.forecast} />
+      <ForecastCard forecast={overview.forecast} dueCount={overview.dueCount} />
       <CalendarCard days={overview.calendarDays} />
     </ScrollContent>
   );

@@ -35,5 +35,5 @@ export function HeadlineFigures({ overview }: { overview: StatsOverview }) {
 
 const styles = StyleSheet.create({
   row: { flexDirection: "row", gap: 10 },
-  card: { flex: 1, flexDirection: "row", paddingHorizontal: 4, paddingVertical: 12 },
+  card: { flex: 1, flexDirection: "row", paddingHorizontal: 6, paddingVertical: 12 },
 });

@@ -6,9 +6,10 @@ import { LARGE_TEXT_FONT_SCALE, TEXT_STYLES } from "@/constants/typography";
 import { clamp } from "@/domain/clamp";
 import type { Word } from "@/domain/word";
 
-/** The width of an average semibold letter, as a share of the font size, with some margin. */
-const LETTER_WIDTH_RATIO = 0.58;
-const MIN_FONT_SIZE = 22;
+/** The letter width, as a share of the font size, at which every pack word fits on one line. */
+const LETTER_WIDTH_RATIO = 0.66;
+const MIN_FONT_SIZE = 18;
+const MAX_UNBROKEN_LENGTH = 20;
 const MAX_LINE_COUNT = 3;
 
 type HeadwordProps = {
@@ -27,6 +28,11 @@ export function Headword({ word, variant, availableWidth, isCentered }: Headword
   );
   const fittingSize = availableWidth / (lineLength * LETTER_WIDTH_RATIO);
   const fontSize = clamp(fittingSize, MIN_FONT_SIZE, TEXT_STYLES[variant].fontSize);
+  // A text that must wrap in any case may as well follow the system's font scale.
+  const maxFontScale =
+    lineLength > MAX_UNBROKEN_LENGTH
+      ? LARGE_TEXT_FONT_SCALE
+      : clamp(fittingSize / fontSize, 1, LARGE_TEXT_FONT_SCALE);
   return (
     <View>
       <AppText
@@ -34,13 +40,18 @@ export function Headword({ word, variant, availableWidth, isCentered }: Headword
         role="heading"
         accessibilityLanguage="en"
         isCentered={isCentered}
-        maxFontSizeMultiplier={clamp(fittingSize / fontSize, 1, LARGE_TEXT_FONT_SCALE)}
+        maxFontSizeMultiplier={maxFontScale}
         style={{ fontSize, lineHeight: Math.round(fontSize * 1.25) }}
       >
         {word.english}
       </AppText>
       {word.partOfSpeech && (
-        <AppText font="italic" color="textMuted" isCentered={isCentered}>
+        <AppText
+          maxFontSizeMultiplier={LARGE_TEXT_FONT_SCALE}
+          font="italic"
+          color="textMuted"
+          isCentered={isCentered}
+        >
           {t(`partsOfSpeech.${word.partOfSpeech}`)}
         </AppText>
       )}

@@ -5,7 +5,7 @@ import { AppTextInput, VERBATIM_INPUT_PROPS } from "@/components/app-text-input/
 import { IconButton } from "@/components/icon-button/IconButton";
 import { Icon } from "@/components/icon/Icon";
 import { FIELD_RADIUS } from "@/constants/spacing";
-import { LARGE_TEXT_FONT_SCALE } from "@/constants/typography";
+import { COMPACT_FONT_SCALE } from "@/constants/typography";
 import { WORD_LIMITS } from "@/domain/word";
 import { useColors } from "@/hooks/useColors";
 import { useWordFilter } from "@/hooks/useWordList";
@@ -24,7 +24,7 @@ export function SearchField() {
         value={filter.query}
         onChangeText={(query) => updateFilter({ query })}
         maxLength={WORD_LIMITS.turkishLength}
-        maxFontSizeMultiplier={LARGE_TEXT_FONT_SCALE}
+        maxFontSizeMultiplier={COMPACT_FONT_SCALE}
         enterKeyHint="search"
       />
       {filter.query !== "" && (

@@ -51,6 +51,12 @@ export function SessionSummary({ summary }: { summary: SessionTotals }) {
               <Pill text={t("summary.dueTomorrow", { count: outlook.dueTomorrowCount })} />
             </>
           )}
+          {summary.hasUsedFreeze && (
+            <Pill icon="freeze" color="freeze" text={t("summary.freezeUsed")} />
+          )}
+          {summary.hasEarnedFreeze && (
+            <Pill icon="freeze" color="freeze" text={t("summary.freezeEarned")} />
+          )}
           {setAsideCount > 0 && <Pill text={t("summary.setAside", { count: setAsideCount })} />}
         </View>
       </Surface>

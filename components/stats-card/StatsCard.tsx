@@ -9,7 +9,7 @@ type StatsCardProps = { title: string; note?: string; action?: ReactNode; childr
 export function StatsCard({ title, note, action, children }: StatsCardProps) {
   return (
     <Surface style={styles.card}>
-      <View style={styles.header}>
+      <View style={[styles.header, action !== undefined && styles.headerWithAction]}>
         <AppText variant="heading" role="heading" style={styles.title}>
           {title}
         </AppText>
@@ -34,6 +34,7 @@ const styles = StyleSheet.create({
     justifyContent: "space-between",
     columnGap: 8,
   },
+  headerWithAction: { rowGap: 10 },
   title: { maxWidth: "100%" },
   action: { marginVertical: -8 },
 });

@@ -27,6 +27,7 @@ export function StreakCard({ streak, week, today }: StreakCardProps) {
   const { showAlert } = useDialogs();
   const { isNarrow } = useLayout();
   const freezesText = t("streak.freezes", { count: streak.freezes });
+  const lostText = t("streak.lost", { count: streak.longest });
   const status = getStreakStatus(streak, today);
   const length = getStreakLength(streak, today);
 
@@ -61,7 +62,10 @@ export function StreakCard({ streak, week, today }: StreakCardProps) {
       </View>
       {status === "freezePending" && <Notice icon="freeze" message={t("streak.freezePending")} />}
       {status === "lost" && (
-        <Notice icon="flame" message={t("streak.lost", { count: streak.longest })} />
+        <Notice
+          icon="flame"
+          message={streak.freezes > 0 ? `${lostText} ${t("streak.freezeKept")}` : lostText}
+        />
       )}
     </Surface>
   );

@@ -29,6 +29,13 @@ export function StudyActions({ card, isRevealed, onReveal, onAnswer }: StudyActi
   function describeOutcome(result: ReviewResult): string {
     const reviewedAt = clock.getNow().toISOString();
     const next = scheduleReview(card.progress, { result, today, reviewedAt });
+    if (
+      card.progress.state === "learning" &&
+      result === "knew" &&
+      next.dueAt === card.progress.dueAt
+    ) {
+      return `${formatStatus(next.box)} · ${t("study.unchanged")}`;
+    }
     const when = isDue(next, today) ? t("study.againToday") : formatRelativeDay(next.dueAt, today);
     return `${formatStatus(next.box)} · ${when}`;
   }

@@ -6,7 +6,7 @@ import Animated from "react-native-reanimated";
 import { AppText } from "@/components/app-text/AppText";
 import { BoxIndicator } from "@/components/box-indicator/BoxIndicator";
 import { CARD_PADDING } from "@/constants/spacing";
-import { LARGE_TEXT_FONT_SCALE } from "@/constants/typography";
+import { COMPACT_FONT_SCALE } from "@/constants/typography";
 import type { Box, Card } from "@/domain/progress";
 import { useColors } from "@/hooks/useColors";
 import { useFormat } from "@/hooks/useFormat";
@@ -29,7 +29,7 @@ export function CardFace({ card, boxAfter, isHidden, style, children }: CardFace
   const { formatStatus } = useFormat();
   const box = boxAfter ?? card.progress.box;
   const isNew = card.progress.state === "new" && boxAfter === undefined;
-  const textProps = { variant: "subhead", maxFontSizeMultiplier: LARGE_TEXT_FONT_SCALE } as const;
+  const textProps = { variant: "subhead", maxFontSizeMultiplier: COMPACT_FONT_SCALE } as const;
   return (
     <Animated.View
       aria-hidden={isHidden}

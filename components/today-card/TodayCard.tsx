@@ -10,17 +10,22 @@ import { Surface } from "@/components/surface/Surface";
 import type { HomeOverview } from "@/database/overview";
 import { useColors } from "@/hooks/useColors";
 import { useFormat } from "@/hooks/useFormat";
+import { useLayout } from "@/hooks/useLayout";
 
 import { DoneMessage } from "./DoneMessage";
 
 export function TodayCard({ overview }: { overview: HomeOverview }) {
   const { t } = useTranslation();
   const colors = useColors();
+  const { isNarrow } = useLayout();
   const { formatDate, formatNumber, toUpperCase } = useFormat();
   const { today, dueCount, newCount, nextDue, hasWordSource, hasNewWords } = overview;
   const hasCards = dueCount + newCount > 0;
   const isEmpty = !hasCards && !nextDue;
-  const valueVariant = dueCount < 1000 ? "display" : "largeTitle";
+  const figureProps = {
+    valueVariant: dueCount < 1000 ? "display" : "largeTitle",
+    captionVariant: isNarrow ? "caption" : "subhead",
+  } as const;
   return (
     <Surface>
       <SectionLabel>
@@ -28,16 +33,12 @@ export function TodayCard({ overview }: { overview: HomeOverview }) {
       </SectionLabel>
       {hasCards || !hasWordSource ? (
         <View style={styles.figures}>
-          <Figure
-            value={formatNumber(dueCount)}
-            caption={t("home.due")}
-            valueVariant={valueVariant}
-          />
+          <Figure value={formatNumber(dueCount)} caption={t("home.due")} {...figureProps} />
           <View style={[styles.separator, { backgroundColor: colors.border }]} />
           <Figure
             value={formatNumber(newCount)}
             caption={t("home.new", { count: newCount })}
-            valueVariant={valueVariant}
+            {...figureProps}
           />
         </View>
       ) : (
@@ -45,6 +46,11 @@ export function TodayCard({ overview }: { overview: HomeOverview }) {
       )}
 
       {hasCards && <Button label={t("home.study")} onPress={() => router.navigate("/study")} />}
+      {hasCards && overview.todayActivity.studied && (
+        <AppText variant="subhead" color="textMuted" isCentered style={styles.note}>
+          {t("home.reviewedToday", { count: overview.todayActivity.reviews })}
+        </AppText>
+      )}
       {!hasCards && nextDue && (
         <Button
           variant={overview.todayActivity.studied ? "secondary" : "primary"}
@@ -86,6 +92,7 @@ export function TodayCard({ overview }: { overview: HomeOverview }) {
 const styles = StyleSheet.create({
   figures: { flexDirection: "row", gap: 14, marginTop: -6 },
   separator: { width: 1, marginTop: 6, marginBottom: 2 },
+  note: { marginVertical: -4 },
   sources: { marginBottom: -10 },
   stackedActions: { marginTop: 12 },
   inlineActions: { flexDirection: "row", flexWrap: "wrap", justifyContent: "space-evenly" },

@@ -81,10 +81,14 @@ export function WeekCard({ week, today }: { week: WeekSummary; today: LocalDate 
 function DayDetail({ day }: { day: DayActivity }) {
   const { t } = useTranslation();
   const { formatDate, formatNumber, formatPercent, toUpperCase } = useFormat();
-  const figureProps = { valueVariant: "heading", captionVariant: "caption" } as const;
+  const figureProps = {
+    valueVariant: "heading",
+    captionVariant: "caption",
+    isCentered: true,
+  } as const;
   return (
     <View aria-live="polite" style={styles.detail}>
-      <SectionLabel>{toUpperCase(formatDate(day.date, "weekdayAndDay"))}</SectionLabel>
+      <SectionLabel isCentered>{toUpperCase(formatDate(day.date, "weekdayAndDay"))}</SectionLabel>
       <View style={styles.figures}>
         <Figure
           value={formatNumber(day.reviews)}

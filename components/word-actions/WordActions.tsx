@@ -4,6 +4,8 @@ import { useTranslation } from "react-i18next";
 import { ListRow } from "@/components/list-row/ListRow";
 import { ListSurface } from "@/components/list-surface/ListSurface";
 import type { Card } from "@/domain/progress";
+import { isDue } from "@/domain/scheduler";
+import { useToday } from "@/hooks/useToday";
 import { useWordActions } from "@/hooks/useWordActions";
 
 export function WordActions({ card }: { card: Card }) {
@@ -11,6 +13,8 @@ export function WordActions({ card }: { card: Card }) {
   const { toggleSetAside, resetWord, deleteWord } = useWordActions(card);
   const { word, progress } = card;
   const isOwn = word.source === "own";
+  const today = useToday();
+  const canReset = progress.reviews > 0 && !(progress.box === 1 && isDue(progress, today));
   const toggleName = progress.state === "setAside" ? "restore" : "setAside";
   return (
     <ListSurface>
@@ -26,7 +30,7 @@ export function WordActions({ card }: { card: Card }) {
           onPress={() => router.navigate(`/word/${word.id}/edit`)}
         />
       )}
-      {progress.reviews > 0 && (
+      {canReset && (
         <ListRow icon="reset" title={t("word.reset")} onPress={() => void resetWord()} />
       )}
       <ListRow

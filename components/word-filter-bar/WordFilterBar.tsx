@@ -1,3 +1,4 @@
+import { useEffect, useRef } from "react";
 import { useTranslation } from "react-i18next";
 import { ScrollView, StyleSheet } from "react-native";
 
@@ -18,12 +19,22 @@ export function WordFilterBar() {
   const { horizontalPadding } = useLayout();
   const { filter, updateFilter } = useWordFilter();
 
+  // Stats can select the last chip, which is off screen on a small phone.
+  const scrollRef = useRef<ScrollView>(null);
+  const isSetAsideSelected = filter.statuses.includes("setAside");
+  useEffect(() => {
+    if (isSetAsideSelected) {
+      scrollRef.current?.scrollToEnd();
+    }
+  }, [isSetAsideSelected]);
+
   function toggleStatus(status: WordStatus) {
     updateFilter({ statuses: toggleItem(filter.statuses, status) });
   }
 
   return (
     <ScrollView
+      ref={scrollRef}
       horizontal
       nestedScrollEnabled
       showsHorizontalScrollIndicator={false}
@@ -57,7 +68,7 @@ export function WordFilterBar() {
       <Chip
         text={formatStatus("setAside")}
         background="surface"
-        isSelected={filter.statuses.includes("setAside")}
+        isSelected={isSetAsideSelected}
         onPress={() => toggleStatus("setAside")}
       />
     </ScrollView>

@@ -13,6 +13,14 @@ export function NoWordsState({ filter, result }: { filter: WordFilter; result: W
   const query = filter.query.trim();
   const openPacks = () => router.navigate("/packs");
 
+  if (filter.isOwnOnly && query === "" && filter.statuses.length + filter.levels.length === 0) {
+    return (
+      <EmptyState
+        title={t("words.noOwnWords")}
+        action={{ label: t("common.addWord"), onPress: () => router.navigate("/word/new") }}
+      />
+    );
+  }
   if (result.filteredOutCount > 0) {
     return (
       <EmptyState

@@ -75,6 +75,8 @@ test("the summary counts each word once, by its first answer", () => {
   const session = answerCards("abcd", ["knew", "forgot", "forgot", "setAside", "knew", "forgot"]);
 
   expect(summarizeSession(session)).toEqual({
+    hasEarnedFreeze: false,
+    hasUsedFreeze: false,
     reviewedCount: 3,
     correctCount: 1,
     forgottenWords: [{ id: "b" }, { id: "c" }],

@@ -22,6 +22,9 @@ export const homeText = {
     new_one: "new word",
     new_other: "new words",
     study: "Study",
+    reviewedToday_one: "{{count, number}} review done today",
+    reviewedToday_other: "{{count, number}} reviews done today",
+    noActivePack: "No pack is on",
     extraPractice: "Extra practice",
     empty: "Choose a pack or add a word.",
     allStarted: "You have started every word in your list.",
@@ -42,6 +45,7 @@ export const homeText = {
     freezeTitle: "Streak freeze",
     freezeMessage:
       "A freeze saves your streak when you miss one day. You earn one for every {{dayCount}} days in a row, and can hold {{maxCount}}.",
+    freezeKept: "A freeze covers only one missed day, so yours was kept.",
     freezePending: "You missed yesterday. Study today and a freeze will save your streak.",
     lost_one:
       "Your streak ended. Study today to start a new one. Your record is {{count, number}} day.",

@@ -34,6 +34,8 @@ export const statsText = {
       title: "Coming up",
       due_one: "{{count, number}} review due",
       due_other: "{{count, number}} reviews due",
+      waiting_one: "{{count, number}} more is waiting today",
+      waiting_other: "{{count, number}} more are waiting today",
       summary: "Next 7 days: {{note}}",
     },
     calendar: {

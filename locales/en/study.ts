@@ -7,6 +7,7 @@ export const studyText = {
     tapHint: "Tap to see the meaning",
     reveal: "Show meaning",
     alreadyKnow: "I already know it",
+    unchanged: "no change",
     againToday: "again today",
     emptyTitle: "Nothing to study right now",
     emptyMessage: "Home shows what comes next.",
@@ -18,6 +19,8 @@ export const studyText = {
     forgotten: "forgotten",
     dueTomorrow: "{{count, number}} due tomorrow",
     setAside: "{{count, number}} set aside",
+    freezeUsed: "A freeze saved your streak",
+    freezeEarned: "You earned a freeze",
     forgottenLabel: "FORGOTTEN IN THIS SESSION",
   },
 };

@@ -9,6 +9,7 @@ export const wordsText = {
       level: "Level",
       own: "My words",
     },
+    noOwnWords: "You haven't added a word yet",
     noFilterMatch: "No word matches these filters",
     clearFilters: "Clear filters",
     inactiveMatch: "“{{english}}” is in the {{level}} pack, which is turned off",
@@ -28,6 +29,8 @@ export const wordsText = {
     setAside: "Set aside",
     restore: "Return to study",
     delete: "Delete word",
+    resetTitle: "Reset “{{english}}” to box 1?",
+    resetMessage: "It becomes due today and climbs the boxes again.",
     deleteTitle: "Delete “{{english}}”?",
     deleteMessage:
       "Its progress, sentence checks and recording are deleted too. This cannot be undone.",

@@ -24,6 +24,8 @@ export const homeText: TurkishTranslation<typeof english> = {
     due: "tekrar bekliyor",
     new: "yeni kelime",
     study: "Çalış",
+    reviewedToday: "Bugün {{count, number}} tekrar yaptın",
+    noActivePack: "Açık paket yok",
     extraPractice: "Ek alıştırma",
     empty: "Bir paket seç ya da kelime ekle.",
     allStarted: "Listendeki bütün kelimelere başladın.",
@@ -41,6 +43,7 @@ export const homeText: TurkishTranslation<typeof english> = {
     freezeTitle: "Seri koruması",
     freezeMessage:
       "Koruma, bir gün ara verdiğinde serini kurtarır. Üst üste çalıştığın her {{dayCount}} gün için bir tane kazanırsın; en fazla {{maxCount}} tane birikir.",
+    freezeKept: "Koruma yalnızca tek günlük arayı kapatır; koruman duruyor.",
     freezePending: "Dün çalışmadın. Bugün çalışırsan bir koruma kullanılır ve serin devam eder.",
     lost: "Serin sona erdi. Bugün çalış, yenisini başlat. Rekorun: {{count, number}} gün.",
     day: {

@@ -35,6 +35,7 @@ export const statsText: TurkishTranslation<typeof english> = {
     forecast: {
       title: "Yaklaşanlar",
       due: "{{count, number}} tekrar",
+      waiting: "Ayrıca bugün {{count, number}} tekrar bekliyor",
       summary: "Önümüzdeki 7 gün: {{note}}",
     },
     calendar: {

@@ -10,6 +10,7 @@ export const studyText: TurkishTranslation<typeof english> = {
     tapHint: "Anlamını görmek için dokun",
     reveal: "Anlamını göster",
     alreadyKnow: "Zaten biliyorum",
+    unchanged: "değişmez",
     againToday: "bugün yine",
     emptyTitle: "Çalışacak kelime yok",
     emptyMessage: "Sıradakileri Bugün sekmesinde görebilirsin.",
@@ -21,6 +22,8 @@ export const studyText: TurkishTranslation<typeof english> = {
     forgotten: "unutulan",
     dueTomorrow: "Yarın {{count, number}} tekrar",
     setAside: "{{count, number}} kelime kenara ayrıldı",
+    freezeUsed: "Koruma serini kurtardı",
+    freezeEarned: "Bir koruma kazandın",
     forgottenLabel: "BU ÇALIŞMADA UNUTTUKLARIN",
   },
 };

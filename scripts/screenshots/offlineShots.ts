@@ -155,12 +155,12 @@ const WORD_SHOTS: Shot[] = [
       await tap(t("common.box", { box: 2 }), "checkbox");
     },
   },
-  { name: "word-detail", route: "/words", prepare: ({ tap }) => tap("abandon") },
+  { name: "word-detail", route: "/words", prepare: ({ tap }) => tap("according to") },
   {
     name: "word-history",
     route: "/words",
     async prepare({ t, tap }) {
-      await tap("abandon");
+      await tap("according to");
       await tap(t("word.history"));
     },
     scrollTo: (t) => t("word.synonyms"),

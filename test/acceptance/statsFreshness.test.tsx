@@ -55,3 +55,12 @@ test("Stats is current after midnight", async () => {
   expect(screen.getByLabelText("Monday: 0 known, 1 forgotten")).toBeOnTheScreen();
   expect(screen.getByLabelText("Today: 0 known, 0 forgotten")).toBeOnTheScreen();
 });
+
+test("the forecast names the words that are already due", async () => {
+  const learner = await createLearner();
+  await learner.startWord("borrow", { dueAt: "2027-01-02" });
+
+  await renderApp(learner.services, "/stats");
+
+  expect(screen.getByText("1 more is waiting today")).toBeOnTheScreen();
+});

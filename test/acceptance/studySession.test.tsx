@@ -1,6 +1,7 @@
 import { screen } from "@testing-library/react-native";
 
 import { listDayActivities } from "@/database/dayActivities";
+import { saveStreak } from "@/database/streak";
 
 import { TODAY, TOMORROW } from "../builders";
 import { createLearner } from "../createLearner";
@@ -129,4 +130,37 @@ test("extra practice counts for the streak and keeps the schedule", async () => 
 
   expect(screen.getByText("1-day streak")).toBeOnTheScreen();
   expect(await learner.getProgress("borrow")).toMatchObject({ ...schedule, reviews: 2 });
+});
+
+test("extra practice previews that knowing a word changes nothing", async () => {
+  const learner = await createLearner();
+  await learner.startWord("borrow", { box: 3, dueAt: "2027-01-13" });
+  await renderApp(learner.services, "/study?mode=soonestDue");
+
+  await pressControl("Show meaning");
+
+  expect(screen.getByText("Box 3 · no change")).toBeOnTheScreen();
+});
+
+test.each([
+  ["You earned a freeze", { consecutiveDays: 6, freezes: 0, lastStudyDate: "2027-01-10" }],
+  ["A freeze saved your streak", { consecutiveDays: 6, freezes: 1, lastStudyDate: "2027-01-09" }],
+])("the summary says %j", async (text, fields) => {
+  const learner = await createLearner();
+  await learner.startWord("borrow");
+  await saveStreak(learner.connection, { current: 6, longest: 6, ...fields });
+  await renderApp(learner.services, "/study");
+
+  await answerCard(learner.services, "Knew it");
+
+  expect(screen.getByText(text)).toBeOnTheScreen();
+});
+
+test("Home counts the answers of a session that was left midway", async () => {
+  const { services } = await renderStudy();
+  await answerCard(services, "Knew it");
+
+  await pressControl("End the session");
+
+  expect(screen.getByText("1 review done today")).toBeOnTheScreen();
 });

@@ -108,3 +108,14 @@ test("a missing word is explained and leads back", async () => {
 
   expect(screen).toHavePathname("/");
 });
+
+test("a cancelled reset keeps the box", async () => {
+  const learner = await createLearner();
+  await learner.startWord("borrow", { box: 4 });
+  learner.services.dialogs.requestConfirmation.mockResolvedValue(false);
+  await renderWordDetail(learner, "borrow");
+
+  await pressControl("Reset to box 1");
+
+  expect(await learner.getProgress("borrow")).toMatchObject({ box: 4 });
+});

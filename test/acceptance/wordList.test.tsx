@@ -112,3 +112,15 @@ describe("with A1, an own word and a started A2 word", () => {
     expect(screen).toHavePathnameWithParams("/word/new?english=ambiguous");
   });
 });
+
+test("a word that was just added is listed, whatever the filter was", async () => {
+  await renderApp((await createLearner({ levels: ["A1"] })).services, "/words");
+  await pressControl("Set aside");
+  await pressControl("Add a word");
+  await enterText("English word", "resilient");
+  await enterText("Turkish meaning", "dayanıklı");
+
+  await pressControl("Save");
+
+  expect(listWords()).toEqual(["resilient"]);
+});
