@@ -35,7 +35,7 @@ export async function recordAnswer(
 /** `outcome` must belong to the most recent answer that is not undone. */
 export async function undoAnswer(connection: SqlConnection, outcome: AnswerOutcome): Promise<void> {
   await saveChangedState(connection, outcome.after, outcome.before);
-  await deleteReviewLog(connection, outcome.log.id);
+  await deleteReviewLog(connection, outcome.log);
   if (outcome.frozenActivity) {
     await saveDayActivity(connection, createDayActivity(outcome.frozenActivity.date));
   }

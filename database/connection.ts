@@ -19,7 +19,7 @@ export interface Database {
 }
 
 // `synchronous = FULL` makes a committed answer survive a power loss. The cache may grow to 32 MB,
-// which holds the review log's indexes during a large import.
+// which holds the review log's index during a large import.
 export const CONNECTION_PRAGMAS = `
   PRAGMA journal_mode = WAL;
   PRAGMA synchronous = FULL;

@@ -56,7 +56,7 @@ export const MIGRATIONS = [
   ) STRICT, WITHOUT ROWID;
 
   CREATE TABLE reviewLogs (
-    id TEXT PRIMARY KEY,
+    id TEXT NOT NULL,
     wordId TEXT NOT NULL REFERENCES words ON DELETE CASCADE,
     at TEXT NOT NULL,
     localDate TEXT NOT NULL,

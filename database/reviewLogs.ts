@@ -7,8 +7,11 @@ export function saveReviewLog(connection: SqlConnection, log: ReviewLog): Promis
   return upsertRows(connection, "reviewLogs", [log]);
 }
 
-export async function deleteReviewLog(connection: SqlConnection, logId: string): Promise<void> {
-  await connection.runAsync("DELETE FROM reviewLogs WHERE id = ?", [logId]);
+export async function deleteReviewLog(
+  connection: SqlConnection,
+  { id, wordId }: ReviewLog
+): Promise<void> {
+  await connection.runAsync("DELETE FROM reviewLogs WHERE wordId = ? AND id = ?", [wordId, id]);
 }
 
 /** Newest first. */

@@ -8,7 +8,8 @@ const PRIMARY_KEYS = {
   packs: "id",
   words: "id",
   progress: "wordId",
-  reviewLogs: "id",
+  // Append-only. An index on its random ids would cost every answer one more page write.
+  reviewLogs: null,
   dayActivities: "date",
   streak: "id",
   chatThreads: "id",
@@ -31,18 +32,22 @@ export async function upsertRows(
   rows: object[],
   onBatchSaved?: (rowCount: number) => void
 ): Promise<void> {
-  const primaryKey = PRIMARY_KEYS[table];
   const columns = Object.keys(rows[0] ?? {});
-  const updatedColumns = columns.filter((column) => column !== primaryKey);
   const source = `
     INSERT INTO ${table} (${columns.join(", ")})
     SELECT ${columns.map((column) => `value ->> '${column}'`).join(", ")} FROM json_each(?) WHERE true
-    ON CONFLICT (${primaryKey}) DO UPDATE
-    SET ${updatedColumns.map((column) => `${column} = excluded.${column}`).join(", ")}`;
+    ${createConflictClause(PRIMARY_KEYS[table], columns)}`;
 
   for (let start = 0; start < rows.length; start += BATCH_ROW_COUNT) {
     const batch = rows.slice(start, start + BATCH_ROW_COUNT);
     await connection.runAsync(source, [JSON.stringify(batch)]);
     onBatchSaved?.(batch.length);
   }
+}
+
+function createConflictClause(primaryKey: string | null, columns: string[]): string {
+  const assignments = columns
+    .filter((column) => column !== primaryKey)
+    .map((column) => `${column} = excluded.${column}`);
+  return primaryKey ? `ON CONFLICT (${primaryKey}) DO UPDATE SET ${assignments.join(", ")}` : "";
 }
