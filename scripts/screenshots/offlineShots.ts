@@ -63,6 +63,20 @@ const HOME_SHOTS: Shot[] = [
       "fiveDigits",
     ] as const
   ).map((scenario) => ({ name: `home-${scenario}`, route: "/", options: { scenario } })),
+  {
+    name: "home-no-active-pack",
+    route: "/",
+    options: LONGEST_CONTENT,
+    scrollTo: (t) => t("home.noActivePack"),
+  },
+  {
+    name: "home-session-left",
+    route: "/study",
+    async prepare(context) {
+      await answerCard(context, "knew");
+      await context.tap(context.t("study.close"));
+    },
+  },
   { name: "packs", route: "/packs" },
   { name: "packs-credit", route: "/packs", scrollTo: (t) => t("packs.deactivation") },
 ];
@@ -143,6 +157,12 @@ const STATS_SHOTS: Shot[] = [
 const WORD_SHOTS: Shot[] = [
   { name: "words", route: "/words" },
   { name: "words-empty", route: "/words", options: { scenario: "noPacks" } },
+  {
+    name: "words-no-own",
+    route: "/words",
+    options: { scenario: "beginner" },
+    prepare: ({ t, tap }) => tap(t("words.filters.own")),
+  },
   { name: "words-longest", route: "/words", options: LONGEST_CONTENT },
   createSearchShot("words-search", "GÜVEN"),
   createSearchShot("words-inactive-match", "borrow"),
