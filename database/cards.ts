@@ -3,7 +3,13 @@ import { type Card, type Progress, progressSchema } from "@/domain/progress";
 import { PRACTICE_CARD_COUNT } from "@/domain/session";
 
 import type { SqlConnection, SqlValue } from "./connection";
-import { toWord, WORD_COLUMNS, type WordRow, WORDS_WITH_PROGRESS } from "./words";
+import {
+  IS_IN_ACTIVE_PACK,
+  toWord,
+  WORD_COLUMNS,
+  type WordRow,
+  WORDS_WITH_PROGRESS,
+} from "./words";
 
 const PROGRESS_JSON = `json_object(${Object.keys(progressSchema.shape)
   .map((column) => `'${column}', progress.${column}`)
@@ -16,7 +22,7 @@ const TEACHING_ORDER = "words.packId, words.sortIndex";
 const IS_OFFERED_AS_NEW = `CASE
   WHEN progress.state <> 'new' THEN false
   WHEN words.source = 'own' THEN true
-  ELSE words.packId IN (SELECT id FROM packs WHERE active) AND NOT EXISTS (
+  ELSE ${IS_IN_ACTIVE_PACK} AND NOT EXISTS (
     SELECT 1 FROM words AS own
     WHERE own.englishKey = words.englishKey
       AND own.partOfSpeech IS words.partOfSpeech

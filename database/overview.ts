@@ -1,11 +1,11 @@
-import { getNewWordQuota } from "@/domain/dayActivity";
+import { createDayActivity, getNewWordQuota } from "@/domain/dayActivity";
 import type { LocalDate } from "@/domain/localDate";
 import { countCalendarDays, getForecast, summarizeWeek, WEEK_DAY_COUNT } from "@/domain/stats";
 import { countDueBy, countPackProgress, type WordCount } from "@/domain/wordCounts";
 
 import { countNewCards, listMostForgottenCards } from "./cards";
 import type { SqlConnection } from "./connection";
-import { getDayActivity, listRecentDayActivities } from "./dayActivities";
+import { listRecentDayActivities } from "./dayActivities";
 import { listPacks } from "./packs";
 import { listDueCounts, listWordCounts } from "./progress";
 import { getStreak } from "./streak";
@@ -23,7 +23,8 @@ export async function loadHomeOverview(
 ) {
   const wordCounts = await listWordCounts(connection);
   const dueCounts = await listDueCounts(connection);
-  const todayActivity = await getDayActivity(connection, today);
+  const week = await listRecentDayActivities(connection, today, WEEK_DAY_COUNT);
+  const todayActivity = week.at(-1) ?? createDayActivity(today);
   const quota = getNewWordQuota(todayActivity, newPerDay);
   const availableNewCount = await countNewCards(connection, Math.max(quota, 1));
   const activePacks = (await listPackProgress(connection, wordCounts)).filter(
@@ -40,7 +41,7 @@ export async function loadHomeOverview(
     hasNewWords: availableNewCount > 0,
     hasWordSource: activePacks.length > 0 || wordCounts.some((row) => row.packId === null),
     streak: await getStreak(connection),
-    week: await listRecentDayActivities(connection, today, WEEK_DAY_COUNT),
+    week,
   };
 }
 

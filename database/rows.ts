@@ -8,7 +8,7 @@ const PRIMARY_KEYS = {
   packs: "id",
   words: "id",
   progress: "wordId",
-  // Append-only. An index on its random ids would cost every answer one more page write.
+  // Never updated. An index on its random ids would cost every answer one more page write.
   reviewLogs: null,
   dayActivities: "date",
   streak: "id",

@@ -11,11 +11,13 @@ export type WordSummary = Pick<Word, "id" | "english" | "partOfSpeech" | "turkis
 export const WORD_COLUMNS = Object.keys(wordSchema.shape).join(", ");
 export const WORDS_WITH_PROGRESS = "words JOIN progress ON progress.wordId = words.id";
 
+export const IS_IN_ACTIVE_PACK = "words.packId IN (SELECT id FROM packs WHERE active)";
+
 /** Own words, the words of active packs, and every word that is started or set aside. */
 export const IS_ACTIVE_WORD = `(
   words.packId IS NULL
   OR progress.state <> 'new'
-  OR words.packId IN (SELECT id FROM packs WHERE active)
+  OR ${IS_IN_ACTIVE_PACK}
 )`;
 
 export function toWord(row: WordRow): Word {

@@ -80,7 +80,8 @@ export async function loadScenario(rawConnection: SqlConnection, name: ScenarioN
   });
 }
 
-async function applyScenario(connection: SqlConnection, scenario: Scenario, now: Date) {
+/** Adds the learner of `scenario` to a database that holds only the packs. */
+export async function applyScenario(connection: SqlConnection, scenario: Scenario, now: Date) {
   const { levels, history, ownWord, compoundWordCount = 0 } = scenario;
   const today: LocalDate = toLocalDate(now);
   for (const level of levels) {

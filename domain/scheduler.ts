@@ -35,9 +35,13 @@ export function isDue(progress: Progress, today: LocalDate): boolean {
   return progress.state === "learning" && progress.dueAt <= today;
 }
 
+/** Knowing a word before it is due leaves its box, ease and due date unchanged. */
+export function isExtraPractice(progress: Progress, today: LocalDate): boolean {
+  return progress.state === "learning" && !isDue(progress, today);
+}
+
 function promoteCard(progress: Progress, today: LocalDate): Progress {
-  const isExtraPractice = progress.state === "learning" && !isDue(progress, today);
-  if (isExtraPractice) {
+  if (isExtraPractice(progress, today)) {
     return progress;
   }
 

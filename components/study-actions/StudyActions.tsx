@@ -7,7 +7,7 @@ import { CARD_GAP, MIN_TOUCH_SIZE } from "@/constants/spacing";
 import { useServices } from "@/contexts/ServicesContext";
 import type { AnswerResult } from "@/domain/answer";
 import type { Card } from "@/domain/progress";
-import { isDue, type ReviewResult, scheduleReview } from "@/domain/scheduler";
+import { isDue, isExtraPractice, type ReviewResult, scheduleReview } from "@/domain/scheduler";
 import { useFormat } from "@/hooks/useFormat";
 import { useLayout } from "@/hooks/useLayout";
 import { useToday } from "@/hooks/useToday";
@@ -29,11 +29,7 @@ export function StudyActions({ card, isRevealed, onReveal, onAnswer }: StudyActi
   function describeOutcome(result: ReviewResult): string {
     const reviewedAt = clock.getNow().toISOString();
     const next = scheduleReview(card.progress, { result, today, reviewedAt });
-    if (
-      card.progress.state === "learning" &&
-      result === "knew" &&
-      next.dueAt === card.progress.dueAt
-    ) {
+    if (result === "knew" && isExtraPractice(card.progress, today)) {
       return `${formatStatus(next.box)} · ${t("study.unchanged")}`;
     }
     const when = isDue(next, today) ? t("study.againToday") : formatRelativeDay(next.dueAt, today);
